@@ -1,0 +1,59 @@
+// Libraries that ship untranspiled.
+const TRANSPILE = [
+  '@react-native[^/]*',
+  'react-native[^/]*',
+  'uilib-native',
+  '@gorhom',
+  '@notifee',
+  '@sayem314',
+  'react-intl',
+  '@formatjs',
+  'intl-messageformat',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'suncalc',
+];
+
+const common = {
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSPILE.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+const testsIn = folders => [`<rootDir>/tests/@(${folders})/**/*.test.js`];
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...common,
+      displayName: 'core',
+      testMatch: testsIn('core|data|store'),
+      setupFiles: ['./tests/support/hermesGaps.js', './tests/support/seed.js'],
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: testsIn('screens|acceptance|phone'),
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './tests/support/hermesGaps.js',
+        './tests/support/seed.js',
+      ],
+      setupFilesAfterEnv: ['./tests/support/appSetup.js'],
+    },
+    {
+      ...common,
+      displayName: 'browser',
+      testMatch: testsIn('browser'),
+    },
+    {
+      ...common,
+      displayName: 'release',
+      testMatch: testsIn('release'),
+    },
+  ],
+};
