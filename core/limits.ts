@@ -1,0 +1,13 @@
+/** Past these the app refuses, and says so. */
+export const LIMITS = {
+  lensesPerRig: 60,
+  rigs: 100,
+  takes: 10000,
+  captures: 5000,
+  locations: 200,
+  gearLists: 200,
+  itemsPerGearList: 500,
+  rateCards: 500,
+  nameLength: 80,
+  noteLength: 2000,
+} as const;

@@ -1,0 +1,28 @@
+import type {CameraMode, CameraModel, Format, Gate} from '../../typings/camera';
+import {trimDecimals} from '../units/decimals';
+
+export const CUSTOM_GATE_ID = 'custom';
+
+export const gateSizeName = ({sensorWmm, sensorHmm}: Gate): string =>
+  `${trimDecimals(sensorWmm, 2)} × ${trimDecimals(sensorHmm, 2)} mm`;
+
+export const formatOfMode = (
+  camera: CameraModel,
+  mode: CameraMode,
+): Format => ({
+  cameraId: camera.id,
+  modeId: mode.id,
+  cameraName: camera.name,
+  modeLabel: mode.label,
+  sensorWmm: mode.sensorWmm,
+  sensorHmm: mode.sensorHmm,
+});
+
+export const formatOfGate = (gate: Gate, cameraName: string): Format => ({
+  cameraId: CUSTOM_GATE_ID,
+  modeId: CUSTOM_GATE_ID,
+  cameraName,
+  modeLabel: gateSizeName(gate),
+  sensorWmm: gate.sensorWmm,
+  sensorHmm: gate.sensorHmm,
+});

@@ -1,0 +1,5 @@
+import type {Entitlement} from '../../typings/entitlement';
+
+export interface Billing {
+  currentEntitlement(): Promise<Entitlement>;
+}

@@ -1,0 +1,3 @@
+export interface Telemetry {
+  recordError(error: unknown): void;
+}

@@ -1,0 +1,51 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {array, boolean, enums, nullable, number, size, type} from 'superstruct';
+import {ASPECT_RATIO, DISTANCE} from '../core/input/rules';
+import type {FrameLineSet} from '../typings/viewfinder';
+
+export interface FinderState extends FrameLineSet {
+  compare: boolean;
+  /** Where the readout measures the frame. */
+  subjectDistanceM: number;
+}
+
+const initialState: FinderState = {
+  ratios: [],
+  custom: null,
+  extractionPct: 100,
+  fill: false,
+  surround: 'dim',
+  safeAreas: false,
+  grid: false,
+  level: false,
+  compare: false,
+  subjectDistanceM: 3,
+};
+
+const ratio = size(number(), ASPECT_RATIO.min, ASPECT_RATIO.max);
+
+export const finderShape = type({
+  ratios: array(ratio),
+  custom: nullable(ratio),
+  extractionPct: enums([100, 95, 90, 80]),
+  fill: boolean(),
+  surround: enums(['clear', 'dim', 'black']),
+  safeAreas: boolean(),
+  grid: boolean(),
+  level: boolean(),
+  compare: boolean(),
+  subjectDistanceM: size(number(), DISTANCE.min, DISTANCE.max),
+});
+
+export const finderSlice = createSlice({
+  name: 'finder',
+  initialState,
+  reducers: {
+    finderChanged: (state, {payload}: PayloadAction<Partial<FinderState>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const {finderChanged} = finderSlice.actions;

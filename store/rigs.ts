@@ -1,0 +1,153 @@
+import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  array,
+  boolean,
+  nullable,
+  number,
+  optional,
+  size,
+  string,
+  type,
+} from 'superstruct';
+import {
+  FOCAL_LENGTH,
+  GATE_SIDE,
+  SQUEEZE,
+  type NumberRule,
+} from '../core/input/rules';
+import {chooseFocal, lensReaches} from '../core/optics/lenses';
+import type {Format} from '../typings/camera';
+import type {
+  ActiveFormat,
+  Lens,
+  LensChoice,
+  LensSpec,
+  Rig,
+} from '../typings/rig';
+import type {Thunk} from './thunk';
+
+interface RigsState {
+  items: Rig[];
+  active: ActiveFormat | null;
+}
+
+const COMMON_PRIMES = [18, 25, 35, 50, 75, 100];
+const FIRST_FOCAL_MM = 35;
+
+const initialState: RigsState = {items: [], active: null};
+
+const within = ({min, max}: NumberRule) => size(number(), min, max);
+
+export const rigsShape = type({
+  items: array(
+    type({
+      id: string(),
+      name: string(),
+      cameraId: string(),
+      modeId: string(),
+      cameraName: string(),
+      modeLabel: string(),
+      sensorWmm: within(GATE_SIDE),
+      sensorHmm: within(GATE_SIDE),
+      lenses: array(
+        type({
+          id: string(),
+          focalMm: within(FOCAL_LENGTH),
+          longEndMm: optional(within(FOCAL_LENGTH)),
+          squeeze: optional(within(SQUEEZE)),
+        }),
+      ),
+      anamorphic: boolean(),
+      squeeze: within(SQUEEZE),
+      createdAt: string(),
+    }),
+  ),
+  active: nullable(
+    type({
+      rigId: string(),
+      lensId: nullable(string()),
+      focalMm: within(FOCAL_LENGTH),
+    }),
+  ),
+});
+
+export const withLensId = (lens: LensSpec): Lens => ({...lens, id: nanoid()});
+
+const firstChoice = ({id, lenses}: Rig): ActiveFormat => {
+  const usual = chooseFocal(lenses, FIRST_FOCAL_MM);
+  const middle = lenses[Math.floor((lenses.length - 1) / 2)];
+  return usual.lensId || !middle
+    ? {rigId: id, ...usual}
+    : {rigId: id, lensId: middle.id, focalMm: middle.focalMm};
+};
+
+const activeRigOf = ({items, active}: RigsState): Rig | undefined =>
+  items.find(rig => rig.id === active?.rigId) ?? items[0];
+
+/** Stays valid when the chosen rig or lens has since been edited or deleted. */
+const choiceOn = (rig: Rig, active: ActiveFormat | null): ActiveFormat => {
+  if (active?.rigId !== rig.id) {
+    return firstChoice(rig);
+  }
+  const lens = rig.lenses.find(({id}) => id === active.lensId);
+  return lens && lensReaches(lens, active.focalMm)
+    ? active
+    : {rigId: rig.id, ...chooseFocal(rig.lenses, active.focalMm)};
+};
+
+export const rigsSlice = createSlice({
+  name: 'rigs',
+  initialState,
+  reducers: {
+    rigAdded: (state, {payload}: PayloadAction<Rig>) => {
+      state.items.push(payload);
+      state.active = firstChoice(payload);
+    },
+    rigEdited: (
+      state,
+      {payload}: PayloadAction<Pick<Rig, 'id'> & Partial<Rig>>,
+    ) => {
+      state.items = state.items.map(rig =>
+        rig.id === payload.id ? {...rig, ...payload} : rig,
+      );
+    },
+    lensChosen: (state, {payload}: PayloadAction<LensChoice>) => {
+      const rig = activeRigOf(state);
+      state.active = rig
+        ? {rigId: rig.id, lensId: payload.lensId, focalMm: payload.focalMm}
+        : null;
+    },
+  },
+  selectors: {selectActiveRig: activeRigOf},
+});
+
+export const {rigAdded, rigEdited, lensChosen} = rigsSlice.actions;
+export const {selectActiveRig} = rigsSlice.selectors;
+
+export const selectLensChoice = (state: {
+  rigs: RigsState;
+}): LensChoice | undefined => {
+  const rig = selectActiveRig(state);
+  return rig && choiceOn(rig, state.rigs.active);
+};
+
+/** Starts a rig on a format and makes it the active one. */
+export const startRig =
+  (
+    format: Format,
+    squeeze: number,
+    lenses: LensSpec[] = COMMON_PRIMES.map(focalMm => ({focalMm})),
+  ): Thunk =>
+  (dispatch, _, {clock}) => {
+    dispatch(
+      rigAdded({
+        ...format,
+        id: nanoid(),
+        name: format.cameraName,
+        lenses: lenses.map(withLensId),
+        anamorphic: squeeze > 1,
+        squeeze,
+        createdAt: new Date(clock.now()).toISOString(),
+      }),
+    );
+  };
