@@ -1,0 +1,71 @@
+import {useState, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {ActionButton} from '../components/ActionButton';
+import {Copy} from '../components/Copy';
+import {commonText} from '../components/messages';
+import {FIXED, GUTTER, themedSheet} from '../helpers/colours';
+import {ConfirmContext, type Question} from '../helpers/confirm';
+
+interface ConfirmHostProps {
+  children: ReactNode;
+}
+
+const useSheet = themedSheet(colours => ({
+  screen: {flex: 1},
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GUTTER,
+    backgroundColor: FIXED.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: 10,
+    padding: GUTTER,
+    backgroundColor: colours.page,
+  },
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
+}));
+
+/** Shows the questions that a screen asks through `useConfirm`. */
+export const ConfirmHost = ({children}: ConfirmHostProps) => {
+  const sheet = useSheet();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [ask] = useState(() => (next: Question) => {
+    Keyboard.dismiss();
+    setQuestion(next);
+  });
+  const answer = (confirmed: boolean) => {
+    setQuestion(null);
+    if (confirmed) {
+      question?.onConfirm();
+    }
+  };
+  return (
+    <ConfirmContext value={ask}>
+      <View aria-hidden={!!question} style={sheet.screen}>
+        {children}
+      </View>
+      {question && (
+        <View style={[StyleSheet.absoluteFill, sheet.scrim]}>
+          <View role="alertdialog" aria-modal style={sheet.dialog}>
+            <Copy look="heading">{question.title}</Copy>
+            {!!question.detail && <Copy>{question.detail}</Copy>}
+            <View style={sheet.buttons}>
+              <ActionButton
+                title={commonText('action.cancel')}
+                onPress={() => answer(false)}
+              />
+              <ActionButton
+                title={question.action}
+                look="danger"
+                onPress={() => answer(true)}
+              />
+            </View>
+          </View>
+        </View>
+      )}
+    </ConfirmContext>
+  );
+};

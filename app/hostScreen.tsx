@@ -1,0 +1,66 @@
+import {useMemo, type ComponentType, type ReactNode} from 'react';
+import {StyleSheet, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import type {Device} from '../device/ports/device';
+import type {HostedScreenProps} from '../device/ports/navigation';
+import {ColoursContext, DARK, LIGHT} from '../helpers/colours';
+import {DeviceContext} from '../helpers/device';
+import {ScreenContext} from '../helpers/navigation';
+import {useStored} from '../helpers/state';
+import type {ToolkitStore} from '../store/createStore';
+import {ConfirmHost} from './ConfirmHost';
+import {CrashGuard} from './CrashGuard';
+import {Notices} from './Notices';
+
+interface ColouredProps {
+  alwaysDark: boolean;
+  children: ReactNode;
+}
+
+const sheet = StyleSheet.create({root: {flex: 1}});
+
+const Coloured = ({alwaysDark, children}: ColouredProps) => {
+  const appearance = useStored(state => state.settings.appearance);
+  const system = useColorScheme();
+  const dark =
+    alwaysDark || (appearance === 'auto' ? system : appearance) === 'dark';
+  return (
+    <ColoursContext value={dark ? DARK : LIGHT}>{children}</ColoursContext>
+  );
+};
+
+/** Each screen is its own React root on a phone, so each gets every provider. */
+export const hostScreen = (
+  View: ComponentType<object>,
+  {
+    device,
+    store,
+    alwaysDark,
+  }: {device: Device; store: ToolkitStore; alwaysDark: boolean},
+): ComponentType<HostedScreenProps> =>
+  function HostedScreen({screenId, role, params}) {
+    const screen = useMemo(() => ({screenId, role}), [screenId, role]);
+    return (
+      <GestureHandlerRootView style={sheet.root}>
+        <SafeAreaProvider>
+          <Provider store={store}>
+            <DeviceContext value={device}>
+              <ScreenContext value={screen}>
+                <Coloured alwaysDark={alwaysDark}>
+                  <ConfirmHost>
+                    <CrashGuard
+                      onError={error => device.telemetry.recordError(error)}>
+                      <View {...params} />
+                    </CrashGuard>
+                    <Notices />
+                  </ConfirmHost>
+                </Coloured>
+              </ScreenContext>
+            </DeviceContext>
+          </Provider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };

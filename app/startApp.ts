@@ -1,0 +1,88 @@
+import type {ComponentType} from 'react';
+import type {Device} from '../device/ports/device';
+import type {AppRoot, ScreenEntry} from '../device/ports/navigation';
+import {
+  createToolkitStore,
+  type ToolkitState,
+  type ToolkitStore,
+} from '../store/createStore';
+import type {ScreenName} from '../typings/screens';
+import {consentedTelemetry} from './consentedTelemetry';
+import {followEntitlement} from './followEntitlement';
+import {hostScreen} from './hostScreen';
+import {keepAlertsScheduled} from './keepAlertsScheduled';
+import {SCREENS} from './screens';
+import {TABS} from './tabs';
+import {tidyCaptureFiles} from './tidyCaptureFiles';
+
+export interface RunningApp {
+  store: ToolkitStore;
+  /** Settles once stored data is read. */
+  ready: Promise<void>;
+  /** Writes whatever is waiting to be stored. */
+  flush(): Promise<unknown>;
+}
+
+const rootFor = ({settings, rigs}: ToolkitState): AppRoot => {
+  if (!settings.onboarded) {
+    return 'Welcome';
+  }
+  return rigs.items.length ? 'Tabs' : 'CameraPicker';
+};
+
+const screenEntries = (device: Device, store: ToolkitStore) =>
+  Object.fromEntries(
+    Object.entries(SCREENS).map(
+      ([name, {view, modal = false, alwaysDark = false}]) => [
+        name,
+        {
+          modal,
+          load: () =>
+            hostScreen(view() as ComponentType<object>, {
+              device,
+              store,
+              alwaysDark,
+            }),
+        },
+      ],
+    ),
+  ) as Record<ScreenName, ScreenEntry>;
+
+/** `prepare` runs on the loaded store before the first screen shows. */
+export const startApp = (
+  given: Device,
+  prepare?: (store: ToolkitStore) => void,
+): RunningApp => {
+  const device: Device = {
+    ...given,
+    telemetry: consentedTelemetry(
+      given.telemetry,
+      (): boolean => store.getState().settings.analytics,
+    ),
+  };
+  const {store, loaded, flush} = createToolkitStore(device);
+  const {navigation, system, telemetry} = device;
+
+  system.watchUncaughtErrors(error => telemetry.recordError(error));
+  system.watchForeground(inFront => inFront || flush());
+
+  let shown: AppRoot | undefined;
+  const showRoot = () => {
+    shown = rootFor(store.getState());
+    navigation.showRoot(shown);
+  };
+  store.subscribe(
+    () => shown && shown !== rootFor(store.getState()) && showRoot(),
+  );
+
+  const ready = loaded.then(async () => {
+    await followEntitlement(store, device);
+    prepare?.(store);
+    keepAlertsScheduled(store, device);
+    tidyCaptureFiles(store, device);
+  });
+  navigation.register(screenEntries(device, store), TABS, () =>
+    ready.then(showRoot),
+  );
+  return {store, ready, flush};
+};

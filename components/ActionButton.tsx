@@ -1,0 +1,37 @@
+import {Text, type StyleProp, type ViewStyle} from 'react-native';
+import {FIXED, GUTTER, themedSheet} from '../helpers/colours';
+import {Touchable} from './Touchable';
+
+interface ActionButtonProps {
+  title: string;
+  onPress: () => void;
+  /** A screen has one `main` action. */
+  look?: 'main' | 'plain' | 'danger';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const useSheet = themedSheet(colours => ({
+  button: {paddingHorizontal: GUTTER, paddingVertical: 8},
+  filled: {backgroundColor: FIXED.amber},
+  title: {fontSize: 16, fontWeight: '600', textAlign: 'center'},
+  main: {color: FIXED.onAmber},
+  plain: {color: colours.action},
+  danger: {color: colours.danger},
+}));
+
+export const ActionButton = ({
+  title,
+  look = 'plain',
+  style,
+  ...button
+}: ActionButtonProps) => {
+  const sheet = useSheet();
+  return (
+    <Touchable
+      {...button}
+      style={[sheet.button, look === 'main' && sheet.filled, style]}>
+      <Text style={[sheet.title, sheet[look]]}>{title}</Text>
+    </Touchable>
+  );
+};

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {useColours} from '../helpers/colours';
+import {ActionButton} from './ActionButton';
+import {Copy} from './Copy';
+import {Glyph, type GlyphName} from './Glyph';
+
+interface ExplainerProps {
+  glyph: GlyphName;
+  title: string;
+  detail: string;
+  action?: {title: string; onPress: () => void};
+}
+
+const sheet = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    padding: 20,
+  },
+  centred: {maxWidth: 420, textAlign: 'center'},
+});
+
+/** Stands in for content that is empty, refused or broken, and says what to do next. */
+export const Explainer = ({glyph, title, detail, action}: ExplainerProps) => (
+  <View style={sheet.panel}>
+    <Glyph name={glyph} colour={useColours().muted} size={36} />
+    <Copy look="heading" style={sheet.centred}>
+      {title}
+    </Copy>
+    <Copy style={sheet.centred}>{detail}</Copy>
+    {action && <ActionButton {...action} look="main" />}
+  </View>
+);

@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+import {useColours} from '../helpers/colours';
+import {Glyph, type GlyphName} from './Glyph';
+import {Touchable} from './Touchable';
+
+export interface GlyphButtonProps {
+  glyph: GlyphName;
+  label: string;
+  onPress: () => void;
+  colour?: string;
+  disabled?: boolean;
+}
+
+const sheet = StyleSheet.create({button: {alignItems: 'center'}});
+
+export const GlyphButton = ({
+  glyph,
+  label,
+  colour,
+  ...button
+}: GlyphButtonProps) => {
+  const {ink} = useColours();
+  return (
+    <Touchable {...button} aria-label={label} style={sheet.button}>
+      <Glyph name={glyph} colour={colour ?? ink} size={24} />
+    </Touchable>
+  );
+};

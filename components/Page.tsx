@@ -1,0 +1,94 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, Text, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FIXED, GUTTER, themedSheet} from '../helpers/colours';
+import {useNavigator} from '../helpers/navigation';
+import {GlyphButton, type GlyphButtonProps} from './GlyphButton';
+import {commonText} from './messages';
+
+interface PageProps {
+  title: string;
+  /** Buttons at the end of the top bar. */
+  actions?: GlyphButtonProps[];
+  /** `fixed` is for a page that brings its own list or picture. `padded` scrolls inside a gutter. */
+  body?: 'scroll' | 'padded' | 'fixed';
+  /** Stays under the body, and above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the place of leaving at once. */
+  onLeave?: () => void;
+  children: ReactNode;
+}
+
+const useSheet = themedSheet(colours => ({
+  page: {flex: 1, backgroundColor: colours.page},
+  barGround: {backgroundColor: FIXED.bar},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    paddingHorizontal: 4,
+  },
+  title: {
+    flex: 1,
+    paddingHorizontal: 12,
+    color: FIXED.onBar,
+    fontSize: 18,
+    fontWeight: '600',
+  },
+  padded: {padding: GUTTER, gap: GUTTER},
+}));
+
+/** A screen under the black top bar, clear of the notch, the home bar and the keyboard. */
+export const Page = ({
+  title,
+  actions = [],
+  body = 'scroll',
+  footer,
+  onLeave,
+  children,
+}: PageProps) => {
+  const sheet = useSheet();
+  const {role, close} = useNavigator();
+  const insets = useSafeAreaInsets();
+  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+  return (
+    <KeyboardAvoidingView behavior="padding" style={sheet.page}>
+      <View style={[sheet.barGround, sides, {paddingTop: insets.top}]}>
+        <View style={sheet.bar}>
+          {role !== 'root' && (
+            <GlyphButton
+              glyph={role === 'modal' ? 'close' : 'chevron-back'}
+              label={commonText(
+                role === 'modal' ? 'action.close' : 'action.back',
+              )}
+              colour={FIXED.onBar}
+              onPress={onLeave ?? close}
+            />
+          )}
+          <Text
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={sheet.title}>
+            {title}
+          </Text>
+          {actions.map(action => (
+            <GlyphButton key={action.label} colour={FIXED.onBar} {...action} />
+          ))}
+        </View>
+      </View>
+      <View style={[sheet.page, sides, {paddingBottom: insets.bottom}]}>
+        {body === 'fixed' ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={body === 'padded' && sheet.padded}>
+            {children}
+          </ScrollView>
+        )}
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};

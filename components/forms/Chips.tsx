@@ -1,0 +1,61 @@
+import {Text, View} from 'react-native';
+import {FIXED, themedSheet} from '../../helpers/colours';
+import {Touchable} from '../Touchable';
+import {Caption, type CaptionProps} from './Caption';
+
+export interface ChipOption<Value> {
+  value: Value;
+  title: string;
+}
+
+export interface ChipsProps<Value> extends CaptionProps {
+  options: readonly ChipOption<Value>[];
+  /** A list makes each chip a tick box; one value makes them a choice. */
+  chosen: Value | readonly Value[];
+  onPress: (value: Value) => void;
+}
+
+const useSheet = themedSheet(colours => ({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  chip: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    backgroundColor: colours.raised,
+  },
+  chipOn: {backgroundColor: FIXED.amber},
+  title: {color: colours.ink, fontSize: 15},
+  titleOn: {color: FIXED.onAmber, fontWeight: '700'},
+}));
+
+export const Chips = <Value,>({
+  options,
+  chosen,
+  onPress,
+  ...caption
+}: ChipsProps<Value>) => {
+  const sheet = useSheet();
+  const several = Array.isArray(chosen);
+  return (
+    <Caption {...caption}>
+      <View
+        role={several ? 'group' : 'radiogroup'}
+        aria-label={caption.label}
+        style={sheet.chips}>
+        {options.map(({value, title}) => {
+          const on = several ? chosen.includes(value) : chosen === value;
+          return (
+            <Touchable
+              key={title}
+              role={several ? 'checkbox' : 'radio'}
+              aria-checked={on}
+              onPress={() => onPress(value)}
+              style={[sheet.chip, on && sheet.chipOn]}>
+              <Text style={[sheet.title, on && sheet.titleOn]}>{title}</Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Caption>
+  );
+};

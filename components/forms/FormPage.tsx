@@ -1,0 +1,114 @@
+import {
+  FormikProvider,
+  useFormik,
+  type FormikProps,
+  type FormikValues,
+} from 'formik';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {AnyObjectSchema} from 'yup';
+import {themedSheet} from '../../helpers/colours';
+import {useConfirm} from '../../helpers/confirm';
+import {useBackButton, useNavigator} from '../../helpers/navigation';
+import {ActionButton} from '../ActionButton';
+import {Banner} from '../Banner';
+import {commonText} from '../messages';
+import {Page} from '../Page';
+
+interface FormPageProps<Values> {
+  title: string;
+  initialValues: Values;
+  schema: AnyObjectSchema;
+  /** The page closes afterwards, unless this returns false. */
+  onSave: (values: Values) => void | boolean;
+  /** Adds Delete to the top bar. The page closes afterwards. */
+  onDelete?: () => void;
+  children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
+}
+
+const useSheet = themedSheet(colours => ({
+  bar: {
+    flexDirection: 'row',
+    gap: 8,
+    padding: 8,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  button: {flex: 1},
+}));
+
+/** An editor with a pinned Cancel and Save bar. It asks before it drops typed text. */
+export const FormPage = <Values extends FormikValues>({
+  title,
+  initialValues,
+  schema,
+  onSave,
+  onDelete,
+  children,
+}: FormPageProps<Values>) => {
+  const sheet = useSheet();
+  const {close} = useNavigator();
+  const confirm = useConfirm();
+  const form = useFormik({
+    initialValues,
+    validationSchema: schema,
+    // Left submitting once saved, so that a second tap cannot save twice.
+    onSubmit: (values, {setSubmitting}) =>
+      onSave(values) === false ? setSubmitting(false) : close(),
+  });
+  const leave = () =>
+    form.dirty
+      ? confirm({
+          title: commonText('discard.title'),
+          action: commonText('discard.action'),
+          onConfirm: close,
+        })
+      : close();
+  useBackButton(leave);
+
+  const remove = () => {
+    close();
+    onDelete?.();
+  };
+
+  return (
+    <Page
+      title={title}
+      body="padded"
+      onLeave={leave}
+      actions={
+        onDelete && [
+          {
+            glyph: 'trash-outline',
+            label: commonText('action.delete'),
+            onPress: remove,
+          },
+        ]
+      }
+      footer={
+        <>
+          {form.submitCount > 0 && !form.isValid && (
+            <Banner text={commonText('form.invalid')} />
+          )}
+          <View style={sheet.bar}>
+            <ActionButton
+              title={commonText('action.cancel')}
+              onPress={leave}
+              style={sheet.button}
+            />
+            <ActionButton
+              title={commonText('action.save')}
+              look="main"
+              disabled={form.isSubmitting}
+              onPress={() => form.submitForm()}
+              style={sheet.button}
+            />
+          </View>
+        </>
+      }>
+      <FormikProvider value={form}>
+        {typeof children === 'function' ? children(form) : children}
+      </FormikProvider>
+    </Page>
+  );
+};

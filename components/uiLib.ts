@@ -1,0 +1,3 @@
+import './absoluteFill';
+
+export {Drawer, Switch} from 'react-native-ui-lib';

@@ -1,0 +1,3 @@
+import type {FilesPort} from '../ports/files';
+
+export const browserFiles = {} as FilesPort;

@@ -1,0 +1,3 @@
+import type {LocationPort} from '../ports/location';
+
+export const browserLocation = {} as LocationPort;

@@ -1,0 +1,3 @@
+import type {NetworkPort} from '../ports/network';
+
+export const browserNetwork = {} as NetworkPort;

@@ -1,0 +1,3 @@
+import type {NotificationsPort} from '../ports/notifications';
+
+export const browserNotifications = {} as NotificationsPort;

@@ -1,0 +1,3 @@
+import type {MapPort} from '../ports/map';
+
+export const phoneMap = {} as MapPort;

@@ -1,0 +1,3 @@
+import type {MediaPort} from '../ports/media';
+
+export const phoneMedia = {} as MediaPort;

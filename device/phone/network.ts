@@ -1,0 +1,3 @@
+import type {NetworkPort} from '../ports/network';
+
+export const phoneNetwork = {} as NetworkPort;

@@ -1,0 +1,8 @@
+import '@formatjs/intl-locale/polyfill.js';
+import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+
+/** English is written once, in each `messages.ts`. Another language adds its texts here, by id. */
+export const LANGUAGES: Record<'en', Record<string, string>> = {en: {}};
+
+export const SOURCE_LANGUAGE = 'en';

@@ -1,0 +1,13 @@
+const {existsSync} = require('node:fs');
+const path = require('node:path');
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The `CHROMIUM` setting, or else the first one on PATH. */
+exports.findChromium = () =>
+  process.env.CHROMIUM ||
+  NAMES.flatMap(name =>
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .map(folder => path.join(folder, name)),
+  ).find(existsSync);

@@ -1,0 +1,3 @@
+import type {LocationPort} from '../../device/ports/location';
+
+export const fakeLocation = (): LocationPort => ({});

@@ -1,0 +1,3 @@
+import type {MapPort} from '../../device/ports/map';
+
+export const fakeMap = (): MapPort => ({});

@@ -1,0 +1,4 @@
+import type {MediaPort} from '../../device/ports/media';
+import type {FakeFiles} from './files';
+
+export const fakeMedia = (_files: FakeFiles): MediaPort => ({});

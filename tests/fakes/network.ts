@@ -1,0 +1,3 @@
+import type {NetworkPort} from '../../device/ports/network';
+
+export const fakeNetwork = (): NetworkPort => ({});

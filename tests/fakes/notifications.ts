@@ -1,0 +1,3 @@
+import type {NotificationsPort} from '../../device/ports/notifications';
+
+export const fakeNotifications = (): NotificationsPort => ({});

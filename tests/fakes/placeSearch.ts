@@ -1,0 +1,3 @@
+import type {PlaceSearch} from '../../device/ports/placeSearch';
+
+export const fakePlaceSearch = (): PlaceSearch => ({});

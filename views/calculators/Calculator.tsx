@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const Calculator = () => <Page title="Calculator">{null}</Page>;

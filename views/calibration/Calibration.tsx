@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const Calibration = () => <Page title="Calibration">{null}</Page>;

@@ -1,0 +1,5 @@
+import {Page} from '../../components/Page';
+
+export const CameraComparison = () => (
+  <Page title="CameraComparison">{null}</Page>
+);

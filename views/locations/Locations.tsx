@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const Locations = () => <Page title="Locations">{null}</Page>;

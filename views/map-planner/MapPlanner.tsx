@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const MapPlanner = () => <Page title="MapPlanner">{null}</Page>;

@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const RateCards = () => <Page title="RateCards">{null}</Page>;

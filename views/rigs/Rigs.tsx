@@ -1,0 +1,3 @@
+import {Page} from '../../components/Page';
+
+export const Rigs = () => <Page title="Rigs">{null}</Page>;

@@ -1,0 +1,5 @@
+import {Page} from '../../components/Page';
+
+export const SavedFrameCompare = () => (
+  <Page title="SavedFrameCompare">{null}</Page>
+);
