@@ -10,11 +10,13 @@ export interface Placed<Item> {
   index: number;
 }
 
+// Searching the draft would wrap every item of a long list in a proxy.
+const itemsOf = <Item>(draft: {items: Item[]}): Item[] =>
+  (original<unknown>(draft) as typeof draft).items;
+
 /** Reducers for a slice that keeps its list in `items`. */
 export const listReducers = <Item extends Listed>() => {
   type State = {items: Item[]};
-  // Searching the draft would wrap every item of a long list in a proxy.
-  const itemsOf = (state: State): Item[] => (original(state) ?? state).items;
 
   return {
     /** Replaces the item that has the same id, or adds it at the end. */
