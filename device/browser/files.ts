@@ -1,3 +1,62 @@
 import type {FilesPort} from '../ports/files';
+import {lastingShelf, memoryShelf, type BlobShelf} from './blobShelf';
 
-export const browserFiles = {} as FilesPort;
+const DOWNLOAD_GRACE_MS = 60000;
+
+/** A download stands in for the share sheet. */
+const download = (blob: Blob, fileName: string): void => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+};
+
+/** Temporary paths are blob: URLs. */
+const filesOn = (shelf: BlobShelf): FilesPort => {
+  const uris = new Map<string, string>();
+  const read = async (name: string): Promise<Blob> => {
+    const blob = await shelf.get(name);
+    if (!blob) {
+      throw new Error('A kept file is missing');
+    }
+    return blob;
+  };
+  return {
+    shareDocument: async ({fileName, mimeType, content, encoding}) => {
+      const part =
+        encoding === 'base64'
+          ? Uint8Array.from(atob(content), byte => byte.charCodeAt(0))
+          : content;
+      download(new Blob([part], {type: mimeType}), fileName);
+    },
+    shareKept: async files => {
+      for (const {name, fileName} of files) {
+        download(await read(name), fileName);
+      }
+    },
+    keep: async (temporaryPath, name) => {
+      await shelf.put(name, await (await fetch(temporaryPath)).blob());
+      URL.revokeObjectURL(temporaryPath);
+    },
+    discard: async temporaryPath => URL.revokeObjectURL(temporaryPath),
+    writeText: (name, text) => shelf.put(name, new Blob([text])),
+    readText: async name => (await read(name)).text(),
+    uriOf: async name => {
+      const uri = uris.get(name) ?? URL.createObjectURL(await read(name));
+      uris.set(name, uri);
+      return uri;
+    },
+    list: shelf.names,
+    remove: async name => {
+      await shelf.delete(name);
+      URL.revokeObjectURL(uris.get(name) ?? '');
+      uris.delete(name);
+    },
+  };
+};
+
+export const browserFiles = filesOn(lastingShelf);
+
+/** Files that end with the page, for a session that must leave stored ones alone. */
+export const memoryFiles = (): FilesPort => filesOn(memoryShelf());

@@ -1,16 +1,88 @@
-import type {FilesPort, SharedDocument} from '../../device/ports/files';
+import type {
+  FilesPort,
+  SharedDocument,
+  SharedFile,
+} from '../../device/ports/files';
 
 export interface FakeFiles extends FilesPort {
   /** What reached the share sheet, oldest first. */
   shared: SharedDocument[];
+  /** The kept files in each share sheet, oldest first. */
+  sharedKept: SharedFile[][];
+  /** Contents by name. */
+  kept: Map<string, string>;
+  /** Contents by path. */
+  temporary: Map<string, string>;
+  /** Every name whose address was asked for. */
+  located: string[];
+  /** The disk is full once this many more files have been written. */
+  writesLeft: number;
+  /** Makes a temporary file, as the camera and the media port do. */
+  create(content: string, extension: string): string;
 }
 
+export const KEPT_URI = 'kept:///';
+
 export const fakeFiles = (): FakeFiles => {
-  const shared: SharedDocument[] = [];
-  return {
-    shared,
+  let created = 0;
+  const spendWrite = () => {
+    if (files.writesLeft-- <= 0) {
+      throw new Error('ENOSPC: no space left on device');
+    }
+  };
+  const contentOf = (folder: Map<string, string>, name: string): string => {
+    const content = folder.get(name);
+    if (content === undefined) {
+      throw new Error(`ENOENT: ${name}`);
+    }
+    return content;
+  };
+  const files: FakeFiles = {
+    shared: [],
+    sharedKept: [],
+    kept: new Map(),
+    temporary: new Map(),
+    located: [],
+    writesLeft: Infinity,
+    create: (content, extension) => {
+      spendWrite();
+      const path = `/cache/${++created}.${extension}`;
+      files.temporary.set(path, content);
+      return path;
+    },
     shareDocument: async document => {
-      shared.push(document);
+      spendWrite();
+      files.shared.push(document);
+    },
+    shareKept: async shared => {
+      spendWrite();
+      shared.forEach(({name}) => contentOf(files.kept, name));
+      files.sharedKept.push(shared);
+    },
+    keep: async (path, name) => {
+      spendWrite();
+      files.kept.set(name, contentOf(files.temporary, path));
+      files.temporary.delete(path);
+    },
+    discard: async path => {
+      files.temporary.delete(path);
+    },
+    writeText: async (name, text) => {
+      // A full disk leaves an empty file behind.
+      files.kept.set(name, '');
+      spendWrite();
+      files.kept.set(name, text);
+    },
+    readText: async name => contentOf(files.kept, name),
+    uriOf: async name => {
+      files.located.push(name);
+      contentOf(files.kept, name);
+      return KEPT_URI + name;
+    },
+    list: async () => [...files.kept.keys()],
+    remove: async name => {
+      files.kept.delete(name);
     },
   };
+  return files;
 };
