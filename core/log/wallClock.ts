@@ -1,0 +1,26 @@
+import {lightFormat} from 'date-fns/lightFormat';
+import type {Slate} from '../../typings/log';
+import {
+  timecodeRate,
+  type TimecodeRate,
+  type TimecodeRateId,
+} from '../timecode/rates';
+import {formatTimecode, framesAtTimeOfDay} from '../timecode/timecode';
+
+export const rateOf = (slate: Pick<Slate, 'timecodeRate'>): TimecodeRate =>
+  timecodeRate(slate.timecodeRate as TimecodeRateId);
+
+/** The phone's clock as timecode. Read from the clock's face, so that it is right on the day that clocks change. */
+export const timecodeAt = (instant: number, rate: TimecodeRate): string => {
+  const face = new Date(instant);
+  const seconds =
+    face.getHours() * 3600 + face.getMinutes() * 60 + face.getSeconds();
+  return formatTimecode(
+    framesAtTimeOfDay(seconds * 1000 + face.getMilliseconds(), rate),
+    rate,
+  );
+};
+
+/** The phone's date, as 2027-03-10. */
+export const dayAt = (instant: number): string =>
+  lightFormat(instant, 'yyyy-MM-dd');
