@@ -12,3 +12,12 @@ export const grantsPro = (
   now: number,
 ): boolean =>
   status === 'pro' && (expiresAt === null || Date.parse(expiresAt) > now);
+
+/** An expired subscription falls back to free, and keeps its source and date. */
+export const standingAt = (
+  entitlement: Entitlement,
+  now: number,
+): Entitlement =>
+  entitlement.status === 'pro' && !grantsPro(entitlement, now)
+    ? {...entitlement, status: 'free'}
+    : entitlement;

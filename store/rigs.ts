@@ -24,10 +24,17 @@ import type {
   LensSpec,
   Rig,
 } from '../typings/rig';
+import {noticeShown} from './notice';
 import type {Thunk} from './thunk';
 
 interface RigsState {
   items: Rig[];
+  active: ActiveFormat | null;
+}
+
+interface RemovedRig {
+  rig: Rig;
+  index: number;
   active: ActiveFormat | null;
 }
 
@@ -111,6 +118,21 @@ export const rigsSlice = createSlice({
         rig.id === payload.id ? {...rig, ...payload} : rig,
       );
     },
+    rigActivated: (state, {payload}: PayloadAction<string>) => {
+      const rig = state.items.find(({id}) => id === payload);
+      state.active = rig ? choiceOn(rig, state.active) : state.active;
+    },
+    rigRemoved: (state, {payload}: PayloadAction<string>) => {
+      state.items = state.items.filter(({id}) => id !== payload);
+      const rig = activeRigOf(state);
+      state.active = rig ? choiceOn(rig, state.active) : null;
+    },
+    rigRestored: (state, {payload}: PayloadAction<RemovedRig>) => {
+      if (state.items.every(({id}) => id !== payload.rig.id)) {
+        state.items.splice(payload.index, 0, payload.rig);
+        state.active = payload.active;
+      }
+    },
     lensChosen: (state, {payload}: PayloadAction<LensChoice>) => {
       const rig = activeRigOf(state);
       state.active = rig
@@ -121,7 +143,9 @@ export const rigsSlice = createSlice({
   selectors: {selectActiveRig: activeRigOf},
 });
 
-export const {rigAdded, rigEdited, lensChosen} = rigsSlice.actions;
+const {rigRemoved, rigRestored} = rigsSlice.actions;
+export const {rigAdded, rigEdited, rigActivated, lensChosen} =
+  rigsSlice.actions;
 export const {selectActiveRig} = rigsSlice.selectors;
 
 export const selectLensChoice = (state: {
@@ -150,4 +174,27 @@ export const startRig =
         createdAt: new Date(clock.now()).toISOString(),
       }),
     );
+  };
+
+/** The mode sets the squeeze, and a rig still named after its camera takes the new one's name. */
+export const formatChanged = (rig: Rig, format: Format, squeeze: number) =>
+  rigEdited({
+    ...format,
+    id: rig.id,
+    name: rig.name === rig.cameraName ? format.cameraName : rig.name,
+    anamorphic: squeeze > 1,
+    squeeze,
+  });
+
+/** Deletes a rig under a notice whose Undo puts it back as it was. */
+export const deleteRig =
+  (rigId: string, text: string): Thunk<void, {rigs: RigsState}> =>
+  (dispatch, getState) => {
+    const {items, active} = getState().rigs;
+    const index = items.findIndex(({id}) => id === rigId);
+    if (index >= 0) {
+      dispatch(rigRemoved(rigId));
+      const undo = rigRestored({rig: items[index], index, active});
+      dispatch(noticeShown({text, undo}));
+    }
   };

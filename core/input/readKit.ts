@@ -16,11 +16,11 @@ const KIT_HABITS: TypingHabits = {decimalMark: '.', units: 'metric'};
 
 const splitWords = (typed: string): string[] =>
   tidyTyping(typed)
-    .replace(/ ?mm/g, ' ')
-    .replace(/ *(-|to) */g, '-')
-    .replace(/ ?[x×]/g, 'x ')
-    .split(/[ ,;/&+]|and/)
-    .filter(Boolean);
+    .replace(/(\d) ?mm/g, '$1 ')
+    .replace(/(\d) *(?:-|to) *(?=\d)/g, '$1-')
+    .replace(/(\d) *[x×]/g, '$1x ')
+    .split(/[ ,;/&+|·•、()]/)
+    .filter(word => !/^(|\.|and|mm)$/.test(word));
 
 const readWord = (word: string, rule: NumberRule) =>
   readNumber(word, rule, KIT_HABITS);

@@ -20,6 +20,8 @@ export type NumberReading =
 type ReadDigits = (digits: string) => number;
 
 const LONGEST_NUMBER = 40;
+// Limits are shown to a tenth of an inch, and must be accepted as shown.
+const IMPERIAL_ROUNDING_M = 0.05 * METRES_PER_INCH;
 
 const METRES_PER: Record<string, number> = {
   m: 1,
@@ -28,13 +30,19 @@ const METRES_PER: Record<string, number> = {
   km: 1000,
 };
 
+const arabicDigit = (digit: string): string => String(digit.charCodeAt(0) % 16);
+
 /** Folds what keyboards and pasted text vary: width, case, dashes, quotes and spaces. */
 export const tidyTyping = (text: string): string =>
   text
     .replace(/[″“”]|''|’’|′′/g, '"')
     .replace(/[′‘’´`]/g, "'")
     .replace(/º/g, '°')
-    .replace(/[¼½¾⅓⅔⅛]/g, ' $&')
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    // Normalising alone would turn 10² into 102.
+    .replace(/[¹²³⁰⁴-⁹]+/g, '^$&')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, arabicDigit)
+    .replace(/\u066b/g, '.')
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/[−–—‐‑]/g, '-')
@@ -80,7 +88,7 @@ const readFraction = (text: string, read: ReadDigits): number => {
 
 const readDistance = (text: string, read: ReadDigits, units: Units): number => {
   const metric = /^(.+?) ?(m|cm|mm|km)$/.exec(
-    text.replace(/met(re|er)s?$/, 'm'),
+    text.replace(/(?:(c)enti|(m)illi|(k)ilo)?met(?:re|er)s?$/, '$1$2$3m'),
   );
   if (metric) {
     return readFraction(metric[1], read) * METRES_PER[metric[2]];
@@ -103,7 +111,9 @@ const withoutUnit = (
   text: string,
   spellings: readonly string[] = [],
 ): string => {
-  const longestFirst = [...spellings].sort((a, b) => b.length - a.length);
+  const longestFirst = spellings
+    .map(tidyTyping)
+    .sort((a, b) => b.length - a.length);
   const after = longestFirst.find(unit => text.endsWith(unit));
   const before = longestFirst.find(unit => text.startsWith(unit));
   return (
@@ -150,9 +160,13 @@ export const readNumber = (
   if (!Number.isFinite(magnitude)) {
     return {problem: 'unreadable', text: typed.trim().slice(0, LONGEST_NUMBER)};
   }
-  const value = text.startsWith('-') && magnitude ? -magnitude : magnitude;
-  if (value < rule.min || value > rule.max) {
-    return {problem: 'outOfRange', value};
+  // Twelve figures drop binary noise: 280 cm is 2.8 m, not 2.8000000000000003.
+  const exact = Number(magnitude.toPrecision(12));
+  const signed = text.startsWith('-') && exact ? -exact : exact;
+  const value = Math.min(Math.max(signed, rule.min), rule.max);
+  const inFeet = rule.kind === 'distance' && habits.units === 'imperial';
+  if (Math.abs(signed - value) > (inFeet ? IMPERIAL_ROUNDING_M : 0)) {
+    return {problem: 'outOfRange', value: signed};
   }
   return rule.whole && !Number.isInteger(value)
     ? {problem: 'notWhole', value}

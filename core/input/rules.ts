@@ -16,7 +16,7 @@ export interface NumberRule {
   min: number;
   max: number;
   whole?: boolean;
-  /** Lower-case spellings that people type beside the digits. The first is shown in messages. */
+  /** Spellings that people type beside the digits, in any case. The first is shown in messages. */
   unit?: readonly string[];
 }
 
