@@ -11,7 +11,10 @@ import type {ToolkitStore} from '../store/createStore';
 import {finderChanged} from '../store/finder';
 import {lensChosen, startRig} from '../store/rigs';
 import {preferencesChanged} from '../store/settings';
+import {simulate} from '../device/browser/simulator';
+import {stageCamera} from './stage/stageCamera';
 
+Object.assign(window, {simulate});
 const link = new URLSearchParams(location.search);
 const linked = link.has('camera') || link.has('gate');
 
@@ -55,7 +58,11 @@ const prepare = (store: ToolkitStore) => {
   );
 };
 
-const device = createBrowserDevice(linked ? memoryStorage() : browserStorage);
+simulate({phone: link.get('phone') === 'single' ? 'single' : 'triple'});
+const device = createBrowserDevice(
+  linked ? memoryStorage() : browserStorage,
+  stageCamera,
+);
 if (link.get('pro') === '1') {
   await device.billing.setTo('pro');
 }

@@ -2,9 +2,9 @@ import {createLocalBilling, type LocalBilling} from '../local/billing';
 import {systemClock} from '../local/clock';
 import {createPlaceSearch} from '../local/placeSearch';
 import {createMemoryTelemetry} from '../local/telemetry';
+import type {CameraPort} from '../ports/camera';
 import type {Device} from '../ports/device';
 import type {StoragePort} from '../ports/storage';
-import {browserCamera} from './camera';
 import {browserFiles} from './files';
 import {browserLocation} from './location';
 import {browserMap} from './map';
@@ -23,9 +23,12 @@ export interface BrowserDevice extends Device {
   navigation: ReactNavigator;
 }
 
-export const createBrowserDevice = (storage: StoragePort): BrowserDevice => ({
+export const createBrowserDevice = (
+  storage: StoragePort,
+  camera: CameraPort,
+): BrowserDevice => ({
   billing: createLocalBilling(storage, systemClock),
-  camera: browserCamera,
+  camera,
   clock: systemClock,
   files: browserFiles,
   location: browserLocation,

@@ -1,0 +1,48 @@
+import type {Size} from '../../../typings/geometry';
+import type {CameraFile, ClipRecording} from '../../ports/camera';
+
+/** Draws the feed as it is now, over the whole of a canvas. */
+export type PaintFeed = (context: CanvasRenderingContext2D) => void;
+
+const JPEG_QUALITY = 0.95;
+const CLIP_FPS = 24;
+
+const painted = (size: Size, paint: PaintFeed) => {
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+  paint(context);
+  return {canvas, repaint: () => paint(context)};
+};
+
+export const shootPhoto = (size: Size, paint: PaintFeed): Promise<CameraFile> =>
+  new Promise((resolve, reject) =>
+    painted(size, paint).canvas.toBlob(
+      blob =>
+        blob
+          ? resolve({...size, path: URL.createObjectURL(blob)})
+          : reject(new Error('The browser could not encode the photo')),
+      'image/jpeg',
+      JPEG_QUALITY,
+    ),
+  );
+
+export const shootClip = (size: Size, paint: PaintFeed): ClipRecording => {
+  const {canvas, repaint} = painted(size, paint);
+  const recorder = new MediaRecorder(canvas.captureStream());
+  const frames = setInterval(repaint, 1000 / CLIP_FPS);
+  recorder.start();
+  return {
+    stop: () => recorder.stop(),
+    finished: new Promise(resolve => {
+      // With no time slice, the recorder hands over the whole file once.
+      recorder.ondataavailable = ({data}) => {
+        clearInterval(frames);
+        resolve(
+          data.size
+            ? {...size, path: URL.createObjectURL(data), hasSound: false}
+            : null,
+        );
+      };
+    }),
+  };
+};
