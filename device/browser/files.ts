@@ -39,6 +39,7 @@ const filesOn = (shelf: BlobShelf): FilesPort => {
       await shelf.put(name, await (await fetch(temporaryPath)).blob());
       URL.revokeObjectURL(temporaryPath);
     },
+    duplicate: async name => URL.createObjectURL(await read(name)),
     discard: async temporaryPath => URL.revokeObjectURL(temporaryPath),
     writeText: (name, text) => shelf.put(name, new Blob([text])),
     readText: async name => (await read(name)).text(),

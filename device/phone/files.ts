@@ -1,3 +1,4 @@
+import {nanoid} from '@reduxjs/toolkit';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type {FilesPort} from '../ports/files';
@@ -64,6 +65,11 @@ export const phoneFiles: FilesPort = {
   keep: async (temporaryPath, name) => {
     await ensureKeptFolder();
     await BlobUtil.fs.mv(temporaryPath, keptPath(name));
+  },
+  duplicate: async name => {
+    const path = `${BlobUtil.fs.dirs.CacheDir}/${nanoid()}.${name}`;
+    await BlobUtil.fs.cp(keptPath(name), path);
+    return path;
   },
   discard: temporaryPath => deleteIfPresent(temporaryPath).catch(() => {}),
   writeText: async (name, text) => {

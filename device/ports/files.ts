@@ -21,6 +21,8 @@ export interface FilesPort {
   shareKept(files: SharedFile[]): Promise<void>;
   /** Moves a temporary file into the folder. */
   keep(temporaryPath: string, name: string): Promise<void>;
+  /** Copies a kept file, for a temporary file's path. */
+  duplicate(name: string): Promise<string>;
   /** Deletes a temporary file, if it is still there. Never rejects. */
   discard(temporaryPath: string): Promise<void>;
   writeText(name: string, text: string): Promise<void>;

@@ -64,6 +64,7 @@ export const fakeFiles = (): FakeFiles => {
       files.kept.set(name, contentOf(files.temporary, path));
       files.temporary.delete(path);
     },
+    duplicate: async name => files.create(contentOf(files.kept, name), 'jpg'),
     discard: async path => {
       files.temporary.delete(path);
     },

@@ -1,0 +1,50 @@
+import {sharedFiles} from '../../core/captures/sharedFiles';
+import {useConfirm} from '../../helpers/confirm';
+import {useDevice} from '../../helpers/device';
+import {useSend} from '../../helpers/state';
+import {deleteCaptures} from '../../store/captureFiles';
+import {noticeShown} from '../../store/notice';
+import type {Capture} from '../../typings/capture';
+import {commonText} from '../messages';
+import {captureText} from './messages';
+
+export interface CaptureActions {
+  share(captures: Capture[]): void;
+  /** Asks first, and calls `onConfirm` on a yes. */
+  remove(captures: Capture[], onConfirm?: () => void): void;
+}
+
+export const useCaptureActions = (): CaptureActions => {
+  const {files} = useDevice();
+  const confirm = useConfirm();
+  const send = useSend();
+  const report = (failure: 'share.failed' | 'delete.failed') => () =>
+    send(noticeShown({text: captureText(failure)}));
+  return {
+    share: captures => {
+      const openSheet = () =>
+        files.shareKept(sharedFiles(captures)).catch(report('share.failed'));
+      // The file shows what the gate left out, which its owner should know before it leaves.
+      if (captures.some(c => c.type === 'video' && c.framing !== 'unframed')) {
+        confirm({
+          title: captureText('share.uncropped.title'),
+          detail: captureText('share.uncropped.detail'),
+          action: commonText('action.share'),
+          onConfirm: openSheet,
+        });
+      } else {
+        openSheet();
+      }
+    },
+    remove: (captures, onConfirm) =>
+      confirm({
+        title: captureText('delete.title', {count: captures.length}),
+        detail: captureText('delete.detail'),
+        action: commonText('action.delete'),
+        onConfirm: () => {
+          onConfirm?.();
+          send(deleteCaptures(captures)).catch(report('delete.failed'));
+        },
+      }),
+  };
+};

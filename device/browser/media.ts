@@ -1,3 +1,0 @@
-import type {MediaPort} from '../ports/media';
-
-export const browserMedia = {} as MediaPort;

@@ -1,0 +1,69 @@
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {FIXED} from '../../helpers/colours';
+import type {Capture} from '../../typings/capture';
+import {CaptureTile} from './CaptureTile';
+
+interface CaptureGridProps {
+  captures: Capture[];
+  /** Null while not selecting. */
+  selection: ReadonlySet<string> | null;
+  onPress: (id: string) => void;
+  onLongPress: (id: string) => void;
+}
+
+const NARROWEST_TILE = 160;
+const WIDEST_TILE = 240;
+const TILE_SHAPE = 0.85;
+
+const sheet = StyleSheet.create({grid: {backgroundColor: FIXED.bar}});
+
+/** Mounts only the rows near the screen, however long the list. */
+export const CaptureGrid = ({
+  captures,
+  selection,
+  ...touches
+}: CaptureGridProps) => {
+  const frame = useSafeAreaFrame();
+  const {left, right} = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const across = frame.width - left - right;
+  const columns = Math.max(
+    1,
+    Math.min(
+      Math.ceil(across / WIDEST_TILE),
+      Math.floor(across / (NARROWEST_TILE * Math.min(fontScale, 1.4))),
+    ),
+  );
+  const width = across / columns;
+  const height = Math.round(width * TILE_SHAPE);
+  return (
+    <FlatList
+      // A list cannot change its number of columns.
+      key={columns}
+      numColumns={columns}
+      data={captures}
+      extraData={selection}
+      initialNumToRender={Math.ceil(frame.height / height)}
+      windowSize={3}
+      getItemLayout={(_, row) => ({
+        index: row,
+        length: height,
+        offset: row * height,
+      })}
+      style={sheet.grid}
+      renderItem={({item}) => (
+        <CaptureTile
+          {...touches}
+          capture={item}
+          width={width}
+          height={height}
+          selected={selection?.has(item.id)}
+        />
+      )}
+    />
+  );
+};
