@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FilmmakerToolkit</string>
+    <string name="app_name">Camera Toolkit</string>
 </resources>

@@ -1,0 +1,66 @@
+import type {
+  CameraController,
+  CameraPhotoOutput,
+  CameraPreviewOutput,
+  CameraSession,
+  CameraVideoOutput,
+} from 'react-native-vision-camera';
+import type {FeedState} from '../../../typings/viewfinder';
+import {USUAL_ASPECT, type BackLens} from './backLenses';
+import {attached, constraintsFor, createVideoOutput} from './outputs';
+
+/** One configuration of a session: a camera joined to its outputs. */
+export interface Link {
+  deviceId: string;
+  controller: CameraController;
+  video: CameraVideoOutput;
+  hasSound: boolean;
+  /** Zooms, and then gives what the camera says that it shows. */
+  zoomTo(lens: BackLens, zoom: number): Promise<FeedState>;
+}
+
+export const linkCamera = async (
+  session: CameraSession,
+  {device}: BackLens,
+  preview: CameraPreviewOutput,
+  photo: CameraPhotoOutput,
+  hasSound: boolean,
+): Promise<Link> => {
+  const video = createVideoOutput(hasSound);
+  // iOS's angle belongs to the format, so it is read again for each configuration.
+  let description = '';
+  const [controller] = await session.configure([
+    {
+      input: device,
+      outputs: attached(photo, video, preview),
+      constraints: constraintsFor(photo, video),
+      onSessionConfigSelected: config => {
+        description = config.toString();
+      },
+    },
+  ]);
+
+  const streamAspect = () => {
+    const {width = 0, height = 0} = preview.currentResolution ?? {};
+    return Math.max(width, height) / Math.min(width, height) || USUAL_ASPECT;
+  };
+
+  const zoomTo = async ({baseZoom, refined}: BackLens, zoom: number) => {
+    const {minZoom, maxZoom} = controller;
+    // Android refuses while the camera is closed, and when a newer zoom overtakes.
+    await controller
+      .setZoom(Math.min(Math.max(zoom * baseZoom, minZoom), maxZoom))
+      .catch(() => {});
+    return {
+      zoom: controller.zoom / baseZoom,
+      lens: refined({
+        description,
+        correctsDistortion: controller.isDistortionCorrectionEnabled,
+        aspect: streamAspect(),
+        maxZoom,
+      }),
+    };
+  };
+
+  return {deviceId: device.id, controller, video, hasSound, zoomTo};
+};

@@ -1,0 +1,52 @@
+import type {CameraVideoOutput} from 'react-native-vision-camera';
+import type {ClipFile, ClipRecording} from '../../ports/camera';
+
+export interface ClipSource {
+  video: CameraVideoOutput;
+  hasSound: boolean;
+  /** Whether the feed is shown taller than wide. Streams report their size unturned. */
+  tall: boolean;
+}
+
+/** `prepare` may prompt for the microphone, so the finger often lifts before recording begins. */
+export const recordClip = (
+  prepare: (stopped: () => boolean) => Promise<ClipSource | null>,
+): ClipRecording => {
+  let stopped = false;
+  let stopRecorder: (() => void) | undefined;
+
+  const record = async (): Promise<ClipFile | null> => {
+    const source = await prepare(() => stopped);
+    if (!source || stopped) {
+      return null;
+    }
+    const {video, hasSound, tall} = source;
+    const recorder = await video.createRecorder({});
+    const stream = video.currentResolution;
+    if (!stream || stopped) {
+      return null;
+    }
+    const sides = [stream.width, stream.height];
+    const [width, height] = sides.sort((a, b) => (tall ? a - b : b - a));
+    const path = await new Promise<string>((resolve, reject) =>
+      recorder.startRecording(resolve, reject).then(() => {
+        // Refused only if it has ended by itself, which settles the clip anyway.
+        stopRecorder = () => recorder.stopRecording().catch(() => {});
+        if (stopped) {
+          stopRecorder();
+        }
+      }, reject),
+    );
+    return {path, width, height, hasSound};
+  };
+
+  return {
+    finished: record(),
+    stop: () => {
+      if (!stopped) {
+        stopped = true;
+        stopRecorder?.();
+      }
+    },
+  };
+};

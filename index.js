@@ -1,0 +1,4 @@
+import {startApp} from './app/startApp';
+import {createPhoneDevice} from './device/phone/phoneDevice';
+
+startApp(createPhoneDevice());
