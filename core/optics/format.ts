@@ -6,6 +6,10 @@ export const CUSTOM_GATE_ID = 'custom';
 export const gateSizeName = ({sensorWmm, sensorHmm}: Gate): string =>
   `${trimDecimals(sensorWmm, 2)} × ${trimDecimals(sensorHmm, 2)} mm`;
 
+/** Film gates have no resolution. */
+export const resolutionName = ({resW, resH}: CameraMode): string | undefined =>
+  resW && resH ? `${resW} × ${resH}` : undefined;
+
 export const formatOfMode = (
   camera: CameraModel,
   mode: CameraMode,

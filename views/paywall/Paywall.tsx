@@ -1,3 +1,122 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Copy} from '../../components/Copy';
+import {GroupHeading} from '../../components/lists/GroupHeading';
+import {ListRow} from '../../components/lists/ListRow';
+import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {StoreStatus} from '../../components/StoreStatus';
+import {useStoreRequests} from '../../helpers/billing';
+import {billingText} from '../../helpers/billing.messages';
+import {GUTTER, themedSheet} from '../../helpers/colours';
+import {useDevice} from '../../helpers/device';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useSend} from '../../helpers/state';
+import {noticeShown} from '../../store/notice';
+import type {PlanId} from '../../typings/entitlement';
+import type {ScreenProps} from '../../typings/screens';
+import {Benefits} from './Benefits';
+import {text} from './messages';
+import {usePlans} from './usePlans';
 
-export const Paywall = () => <Page title="Paywall">{null}</Page>;
+const useSheet = themedSheet(colours => ({
+  margin: {padding: GUTTER},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    padding: 8,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  button: {flexGrow: 1, paddingHorizontal: 8},
+}));
+
+export const Paywall = ({feature}: ScreenProps['Paywall']) => {
+  const sheet = useSheet();
+  const send = useSend();
+  const {telemetry} = useDevice();
+  const {close} = useNavigator();
+  const {isPro} = useProGate();
+  const {plans, failure, reload} = usePlans();
+  const {waiting, outcome, buy, restore} = useStoreRequests();
+  const [chosenId, setChosenId] = useState<PlanId>('annual');
+  const chosen = plans?.find(({id}) => id === chosenId) ?? plans?.[0];
+  const reason = feature ?? 'none';
+
+  useEffect(() => {
+    telemetry.track('paywallShown', {feature: reason});
+  }, [telemetry, reason]);
+  // Follows the entitlement, not the purchase, since a pending one is approved later.
+  useEffect(() => {
+    if (isPro) {
+      close();
+      send(noticeShown({text: billingText('outcome.unlocked')}));
+    }
+  }, [isPro, close, send]);
+
+  const footer = (
+    <>
+      <StoreStatus
+        waiting={waiting || (!plans && !failure)}
+        outcome={failure ?? outcome}
+      />
+      {failure !== 'unavailable' && (
+        <View style={sheet.bar}>
+          <ActionButton
+            title={billingText('action.restore')}
+            disabled={waiting || !plans}
+            onPress={restore}
+            style={sheet.button}
+          />
+          {failure && (
+            <ActionButton
+              title={commonText('action.retry')}
+              look="main"
+              onPress={reload}
+              style={sheet.button}
+            />
+          )}
+          {chosen && (
+            <ActionButton
+              title={text('action.buy', {
+                plan: billingText(`plan.${chosen.id}`),
+              })}
+              look="main"
+              disabled={waiting}
+              onPress={() => buy(chosen.id)}
+              style={sheet.button}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Page title={text('bar.title')} footer={footer}>
+      <Copy look="heading" style={sheet.margin}>
+        {text(`needs.${reason}`)}
+      </Copy>
+      {chosen && <GroupHeading title={text('heading.plans')} />}
+      {plans?.map(({id, price}) => (
+        <ListRow
+          key={id}
+          glyph={id === chosen?.id ? 'radio-button-on' : 'radio-button-off'}
+          title={billingText(`plan.${id}`)}
+          detail={text(`terms.${id}`, {price})}
+          selected={id === chosen?.id}
+          onPress={() => waiting || setChosenId(id)}
+        />
+      ))}
+      {chosen?.sample && (
+        <Copy look="caption" style={sheet.margin}>
+          {text('note.sample')}
+        </Copy>
+      )}
+      <Benefits />
+    </Page>
+  );
+};

@@ -1,3 +1,91 @@
+import {GlyphButton} from '../../components/GlyphButton';
+import {ListRow} from '../../components/lists/ListRow';
+import {SwipeToDelete} from '../../components/lists/SwipeToDelete';
+import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {ProLock} from '../../components/ProLock';
+import {RigWarnings} from '../../components/RigWarnings';
+import {Tag} from '../../components/Tag';
+import {LIMITS} from '../../core/limits';
+import {squeezeName} from '../../core/optics/lenses';
+import {resolveRig} from '../../helpers/activeSetup';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useSend, useStored} from '../../helpers/state';
+import {noticeShown} from '../../store/notice';
+import {deleteRig, rigActivated, selectActiveRig} from '../../store/rigs';
+import type {Rig} from '../../typings/rig';
+import {text} from './messages';
 
-export const Rigs = () => <Page title="Rigs">{null}</Page>;
+const detailOf = (rig: Rig): string =>
+  [
+    text('detail.format', {
+      cameraName: rig.cameraName,
+      modeLabel: rig.modeLabel,
+    }),
+    text('detail.lenses', {
+      count: rig.lenses.length,
+      squeeze: rig.anamorphic ? squeezeName(rig.squeeze) : 'none',
+    }),
+    ...(resolveRig(rig).retired ? [text('detail.retired')] : []),
+  ].join('\n');
+
+export const Rigs = () => {
+  const send = useSend();
+  const {open} = useNavigator();
+  const {withPro} = useProGate();
+  const rigs = useStored(state => state.rigs.items);
+  const active = useStored(selectActiveRig);
+
+  const add = () =>
+    withPro('moreRigs', () =>
+      rigs.length < LIMITS.rigs
+        ? open('CameraPicker', {newRig: true})
+        : send(
+            noticeShown({
+              text: commonText('limit.reached', {max: LIMITS.rigs}),
+            }),
+          ),
+    );
+
+  return (
+    <Page title={text('bar.title')}>
+      <RigWarnings />
+      {rigs.map(rig => {
+        const {id, name} = rig;
+        const edit = () => open('RigEditor', {rigId: id});
+        return (
+          <SwipeToDelete
+            key={id}
+            onDelete={() =>
+              send(deleteRig(id, text('notice.deleted', {name})))
+            }>
+            <ListRow
+              glyph={rig === active ? 'radio-button-on' : 'radio-button-off'}
+              title={name}
+              detail={detailOf(rig)}
+              selected={rig === active}
+              badge={
+                rig === active && <Tag text={text('tag.active')} look="amber" />
+              }
+              controls={
+                <GlyphButton
+                  glyph="create-outline"
+                  label={text('action.edit', {name})}
+                  onPress={edit}
+                />
+              }
+              onPress={rig === active ? edit : () => send(rigActivated(id))}
+            />
+          </SwipeToDelete>
+        );
+      })}
+      <ListRow
+        glyph="add"
+        title={text('action.add')}
+        badge={<ProLock />}
+        onPress={add}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,29 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {StoreRequests} from '../helpers/billing';
+import {billingText} from '../helpers/billing.messages';
+import {useColours} from '../helpers/colours';
+import {Banner} from './Banner';
+import {Copy} from './Copy';
+
+type StoreStatusProps = Pick<StoreRequests, 'waiting' | 'outcome'>;
+
+const sheet = StyleSheet.create({
+  line: {flexDirection: 'row', justifyContent: 'center', gap: 10, padding: 10},
+  words: {flexShrink: 1},
+});
+
+/** Progress while the store is asked, then what it answered. */
+export const StoreStatus = ({waiting, outcome}: StoreStatusProps) => {
+  const {ink} = useColours();
+  if (!waiting && outcome !== 'unlocked') {
+    return outcome ? <Banner text={billingText(`outcome.${outcome}`)} /> : null;
+  }
+  return (
+    <View role="status" aria-live="polite" style={sheet.line}>
+      {waiting && <ActivityIndicator aria-hidden color={ink} />}
+      <Copy style={sheet.words}>
+        {billingText(waiting ? 'progress.waiting' : 'outcome.unlocked')}
+      </Copy>
+    </View>
+  );
+};

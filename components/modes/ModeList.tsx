@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {gateSizeName, resolutionName} from '../../core/optics/format';
+import {squeezeName} from '../../core/optics/lenses';
+import {GUTTER} from '../../helpers/colours';
+import type {CameraMode, CameraModel} from '../../typings/camera';
+import {Copy} from '../Copy';
+import {Chips} from '../forms/Chips';
+import {ListRow} from '../lists/ListRow';
+import {Tag} from '../Tag';
+import {modesText as text} from './messages';
+
+interface ModeListProps {
+  camera: CameraModel;
+  chosenId?: string;
+  onChoose: (mode: CameraMode) => void;
+}
+
+// More than this many modes get a row of sizes to narrow them by.
+const SHORT_LIST = 14;
+const ALL = '';
+
+const sheet = StyleSheet.create({
+  margin: {padding: GUTTER, gap: 6},
+  tags: {alignItems: 'flex-end', gap: 4},
+});
+
+const sizeOf = ({label}: CameraMode): string =>
+  /[\d.]+K/.exec(label)?.[0] ?? ALL;
+
+const sizesOf = (modes: CameraMode[]): string[] =>
+  [...new Set(modes.map(sizeOf))]
+    .filter(Boolean)
+    .sort((a, b) => parseFloat(b) - parseFloat(a));
+
+const figuresOf = (mode: CameraMode): string =>
+  [
+    resolutionName(mode),
+    gateSizeName(mode),
+    mode.squeeze > 1 &&
+      text('detail.squeeze', {squeeze: squeezeName(mode.squeeze)}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** A camera's modes. A long list opens on the size of the chosen one. */
+export const ModeList = ({camera, chosenId, onChoose}: ModeListProps) => {
+  const {modes, sameGatesAs} = camera;
+  const long = modes.length > SHORT_LIST;
+  const chosen = modes.find(({id}) => id === chosenId);
+  const [size, setSize] = useState(long && chosen ? sizeOf(chosen) : ALL);
+  const shown = modes.filter(mode => size === ALL || sizeOf(mode) === size);
+  return (
+    <FlatList
+      data={shown}
+      initialNumToRender={SHORT_LIST}
+      ListHeaderComponent={
+        long ? (
+          <View style={sheet.margin}>
+            <Chips
+              label={text('label.size')}
+              options={[ALL, ...sizesOf(modes)].map(value => ({
+                value,
+                title: value || text('size.all'),
+              }))}
+              chosen={size}
+              onPress={setSize}
+            />
+          </View>
+        ) : undefined
+      }
+      renderItem={({item: mode}) => (
+        <ListRow
+          title={mode.label}
+          detail={figuresOf(mode)}
+          selected={mode === chosen}
+          badge={
+            <View style={sheet.tags}>
+              {mode === chosen && (
+                <Tag text={text('tag.chosen')} look="amber" />
+              )}
+              {mode.approximate && <Tag text={text('tag.approximate')} />}
+            </View>
+          }
+          onPress={() => onChoose(mode)}
+        />
+      )}
+      ListFooterComponent={
+        <View style={sheet.margin}>
+          {sameGatesAs.length > 0 && (
+            <Copy look="caption">
+              {text('note.sameGates', {bodies: sameGatesAs.join(', ')})}
+            </Copy>
+          )}
+          {shown.some(mode => mode.approximate) && (
+            <Copy look="caption">{text('note.approximate')}</Copy>
+          )}
+        </View>
+      }
+    />
+  );
+};

@@ -1,0 +1,28 @@
+import {defineTexts} from '../../helpers/texts';
+
+export const text = defineTexts('cameraComparison', {
+  'bar.title': 'Compare cameras',
+  'side.letter': '{side, select, 0 {A} other {B}}',
+  'side.line': '{side, select, 0 {A, solid} other {B, dashed}}',
+  'side.mode': '{mode}. Tap to change the mode.',
+  'drawing.label': 'Both gates to one scale. A is {first} and B is {second}.',
+  'table.gate': 'Gate',
+  'table.lens': 'With a {lens} lens',
+  'row.camera': 'Camera',
+  'row.width': 'Width',
+  'row.height': 'Height',
+  'row.diagonal': 'Diagonal',
+  'row.resolution': 'Resolution',
+  'row.squeeze': 'Squeeze',
+  'row.aspect': 'Desqueezed ratio',
+  'row.basis': 'Figures',
+  'row.codecs': 'Codecs',
+  'row.angle': 'Horizontal angle',
+  'row.fullFrame': 'Full-frame equivalent',
+  'row.match': 'As wide as A',
+  'value.mm': '{value} mm',
+  'value.none': 'None',
+  'value.unlisted': 'None listed',
+  'value.approximate': 'Approximate',
+  'value.published': 'Published',
+});

@@ -1,0 +1,54 @@
+import {View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Copy} from '../../components/Copy';
+import {commonText} from '../../components/messages';
+import {GUTTER, themedSheet} from '../../helpers/colours';
+import {useNavigator} from '../../helpers/navigation';
+import type {CameraModel} from '../../typings/camera';
+import {text} from './messages';
+
+interface CompareBarProps {
+  ticked: CameraModel[];
+  onCancel: () => void;
+}
+
+const useSheet = themedSheet(colours => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    padding: 8,
+    paddingLeft: GUTTER,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  names: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+}));
+
+export const CompareBar = ({ticked, onCancel}: CompareBarProps) => {
+  const sheet = useSheet();
+  const {open} = useNavigator();
+  const [first, second] = ticked;
+  return (
+    <View style={sheet.bar}>
+      <Copy look="caption" aria-live="polite" style={sheet.names}>
+        {text('compare.ticked', {
+          count: ticked.length,
+          first: first?.name,
+          second: second?.name,
+        })}
+      </Copy>
+      <ActionButton title={commonText('action.cancel')} onPress={onCancel} />
+      <ActionButton
+        title={text('compare.action')}
+        look="main"
+        disabled={!second}
+        onPress={() =>
+          open('CameraComparison', {cameraIds: [first.id, second.id]})
+        }
+      />
+    </View>
+  );
+};

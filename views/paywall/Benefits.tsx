@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+import {Copy} from '../../components/Copy';
+import {Glyph} from '../../components/Glyph';
+import {GroupHeading} from '../../components/lists/GroupHeading';
+import {GUTTER, useColours} from '../../helpers/colours';
+import {text} from './messages';
+
+const BENEFITS = [
+  ['capture', 'camera-outline'],
+  ['rigs', 'aperture-outline'],
+  ['sun', 'sunny-outline'],
+  ['locations', 'location-outline'],
+  ['calculators', 'calculator-outline'],
+  ['export', 'document-text-outline'],
+] as const;
+
+const sheet = StyleSheet.create({
+  list: {gap: 12, padding: GUTTER},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  words: {flex: 1},
+});
+
+export const Benefits = () => {
+  const {muted} = useColours();
+  return (
+    <>
+      <GroupHeading title={text('heading.includes')} />
+      <View style={sheet.list}>
+        {BENEFITS.map(([benefit, glyph]) => (
+          <View key={benefit} style={sheet.benefit}>
+            <Glyph name={glyph} colour={muted} />
+            <Copy style={sheet.words}>{text(`includes.${benefit}`)}</Copy>
+          </View>
+        ))}
+        <Copy look="caption">{text('note.kept')}</Copy>
+      </View>
+    </>
+  );
+};

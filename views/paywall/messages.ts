@@ -1,0 +1,31 @@
+import {defineTexts} from '../../helpers/texts';
+
+export const text = defineTexts('paywall', {
+  'bar.title': 'Pro',
+  'needs.none': 'Unlock every tool',
+  'needs.capture': 'Saving frames and clips needs Pro',
+  'needs.cameraComparison': 'Comparing cameras needs Pro',
+  'needs.moreRigs': 'A second rig needs Pro',
+  'needs.anyDate': 'Planning another date needs Pro',
+  'needs.mapPlanner': 'The Map Planner needs Pro',
+  'needs.locations': 'Saved locations and alerts need Pro',
+  'needs.arSun': 'The AR sun path needs Pro',
+  'needs.gels': 'The gels calculator needs Pro',
+  'needs.dataRate': 'The data rate calculator needs Pro',
+  'needs.export': 'Exporting reports needs Pro',
+  'heading.plans': 'Plans',
+  'heading.includes': 'Every plan includes',
+  'includes.capture': 'Stamped frames and clips, cropped to the gate',
+  'includes.rigs': 'More rigs, and cameras compared side by side',
+  'includes.sun': 'Any date, the Map Planner and the AR sun path',
+  'includes.locations': 'Saved locations, with golden and blue hour alerts',
+  'includes.calculators': 'The gels and data rate calculators',
+  'includes.export': 'Camera reports as PDF or CSV',
+  'terms.monthly': '{price} a month, until you cancel in the store',
+  'terms.annual': '{price} a year, until you cancel in the store',
+  'terms.lifetime': '{price} once',
+  'note.sample':
+    'This is a test store. Its prices are samples, and nothing is charged.',
+  'note.kept': 'If Pro ends, nothing that you saved is deleted.',
+  'action.buy': 'Buy {plan}',
+});

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {Copy} from '../../components/Copy';
+import {ListRow} from '../../components/lists/ListRow';
+import {StoreStatus} from '../../components/StoreStatus';
+import {useStoreRequests} from '../../helpers/billing';
+import {billingText} from '../../helpers/billing.messages';
+import {GUTTER} from '../../helpers/colours';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useStored} from '../../helpers/state';
+import {text} from './messages';
+
+const sheet = StyleSheet.create({
+  standing: {padding: GUTTER, paddingBottom: 4, gap: 2},
+});
+
+export const ProStanding = () => {
+  const {open} = useNavigator();
+  const {isPro} = useProGate();
+  const {source, expiresAt} = useStored(state => state.entitlement);
+  const {waiting, outcome, restore} = useStoreRequests();
+  return (
+    <>
+      <View style={sheet.standing}>
+        <Copy look="strong">
+          {isPro && source !== 'none'
+            ? text('pro.owned', {plan: billingText(`plan.${source}`)})
+            : text('pro.free')}
+        </Copy>
+        {!!expiresAt && (
+          <Copy look="caption">
+            {text(isPro ? 'pro.until' : 'pro.ended', {
+              date: Date.parse(expiresAt),
+            })}
+          </Copy>
+        )}
+      </View>
+      {!isPro && (
+        <ListRow
+          glyph="lock-open-outline"
+          title={text('pro.plans')}
+          onPress={() => open('Paywall', {})}
+        />
+      )}
+      <ListRow
+        glyph="refresh"
+        title={billingText('action.restore')}
+        onPress={restore}
+      />
+      <StoreStatus
+        waiting={waiting}
+        // A purchase on the Paywall outdates a restore that failed.
+        outcome={isPro && outcome === 'nothingFound' ? undefined : outcome}
+      />
+    </>
+  );
+};
