@@ -4,11 +4,12 @@ import {createPlaceSearch} from '../local/placeSearch';
 import {createMemoryTelemetry} from '../local/telemetry';
 import type {CameraPort} from '../ports/camera';
 import type {Device} from '../ports/device';
-import type {StoragePort} from '../ports/storage';
-import {browserFiles} from './files';
+import {webcam} from './camera/webcam';
+import {browserFiles, memoryFiles} from './files';
 import {browserLocation} from './location';
 import {browserMap} from './map';
 import {browserMedia} from './media';
+import {memoryStorage} from './memoryStorage';
 import {browserMotion} from './motion';
 import {
   createNavigator,
@@ -16,6 +17,8 @@ import {
 } from './navigation/createNavigator';
 import {browserNetwork} from './network';
 import {browserNotifications} from './notifications';
+import {simulator} from './simulator';
+import {browserStorage} from './storage';
 import {browserSystem} from './system';
 
 export interface BrowserDevice extends Device {
@@ -23,14 +26,35 @@ export interface BrowserDevice extends Device {
   navigation: ReactNavigator;
 }
 
-export const createBrowserDevice = (
-  storage: StoragePort,
-  camera: CameraPort,
-): BrowserDevice => ({
-  billing: createLocalBilling(storage, systemClock),
-  camera,
+interface BrowserOptions {
+  stage: CameraPort;
+  /** What ends with the page, in place of being stored. */
+  passing: {data: boolean; purchases: boolean};
+}
+
+const storageThat = (passes: boolean) =>
+  passes ? memoryStorage() : browserStorage;
+
+const chosenCamera = (stage: CameraPort): CameraPort => {
+  const chosen = () => (simulator.get().feed === 'stage' ? stage : webcam);
+  return {
+    access: () => chosen().access(),
+    requestAccess: () => chosen().requestAccess(),
+    listLenses: () => chosen().listLenses(),
+    get Feed() {
+      return chosen().Feed;
+    },
+  };
+};
+
+export const createBrowserDevice = ({
+  stage,
+  passing,
+}: BrowserOptions): BrowserDevice => ({
+  billing: createLocalBilling(storageThat(passing.purchases), systemClock),
+  camera: chosenCamera(stage),
   clock: systemClock,
-  files: browserFiles,
+  files: passing.data ? memoryFiles() : browserFiles,
   location: browserLocation,
   map: browserMap,
   media: browserMedia,
@@ -39,7 +63,7 @@ export const createBrowserDevice = (
   network: browserNetwork,
   notifications: browserNotifications,
   placeSearch: createPlaceSearch(browserNetwork),
-  storage,
+  storage: storageThat(passing.data),
   system: browserSystem,
   telemetry: createMemoryTelemetry(),
 });

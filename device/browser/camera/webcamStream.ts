@@ -1,0 +1,53 @@
+import type {Size} from '../../../typings/geometry';
+import type {PhoneLens} from '../../../typings/viewfinder';
+import {simulator} from '../simulator';
+
+/** No browser reports a camera's angle, and most webcams are near this. */
+const USUAL_DEGREES = 65;
+
+export const openStream = () =>
+  navigator.mediaDevices.getUserMedia({
+    video: {
+      facingMode: 'environment',
+      width: {ideal: 1920},
+      // A browser that crops the stream to suit the request would change its angle.
+      resizeMode: 'none',
+    } as MediaTrackConstraints,
+  });
+
+export const closeStream = (stream: MediaStream) =>
+  stream.getTracks().forEach(track => track.stop());
+
+export const lensOf = (
+  stream: MediaStream,
+  {width, height}: Size,
+): PhoneLens & {fixedShape: string} => {
+  const {feedAngle} = simulator.get();
+  const aspect = Math.max(width / height, height / width);
+  return {
+    id: `${stream.getVideoTracks()[0].label} ${aspect.toFixed(2)}`,
+    name: 'Webcam',
+    tangent: Math.tan(((feedAngle ?? USUAL_DEGREES) * Math.PI) / 360),
+    aspect,
+    fixedShape: width < height ? 'portrait' : 'landscape',
+    maxZoom: 1,
+    trust: feedAngle ? 'reported' : 'estimated',
+  };
+};
+
+export const probeLenses = async (): Promise<PhoneLens[]> => {
+  try {
+    const stream = await openStream();
+    const lens = lensOf(
+      stream,
+      stream.getVideoTracks()[0].getSettings() as Size,
+    );
+    closeStream(stream);
+    return [lens];
+  } catch (error) {
+    if ((error as Error).name === 'NotFoundError') {
+      return [];
+    }
+    throw error;
+  }
+};
