@@ -1,0 +1,20 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER} from '../../helpers/colours';
+
+interface FieldPairProps {
+  children: [ReactNode, ReactNode];
+}
+
+const sheet = StyleSheet.create({
+  pair: {flexDirection: 'row', gap: GUTTER},
+  half: {flex: 1},
+});
+
+/** Two short fields side by side. */
+export const FieldPair = ({children: [first, second]}: FieldPairProps) => (
+  <View style={sheet.pair}>
+    <View style={sheet.half}>{first}</View>
+    <View style={sheet.half}>{second}</View>
+  </View>
+);

@@ -1,0 +1,17 @@
+import {defineTexts} from './texts';
+
+export const exportText = defineTexts('export', {
+  'pdf.folio': 'Page {page, number} of {pages, number}',
+  'pdf.missing':
+    '{standIn} marks a character that this document’s font cannot print.',
+  'status.working': 'Exporting… {done, number, percent}',
+  'status.missing':
+    'The PDF’s font cannot print {characters}, so it shows {standIn} there. Your text is unchanged in the app.',
+  'status.notMade':
+    'The document could not be made. Nothing was changed. Try again.',
+  'status.notShared':
+    'The document could not be saved or shared. Check that this phone has free space, then try again.',
+  'action.pdf': 'Export PDF',
+  'action.csv': 'Export CSV',
+  'action.dismiss': 'OK',
+});
