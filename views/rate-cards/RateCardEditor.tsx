@@ -1,3 +1,73 @@
-import {Page} from '../../components/Page';
+import {nanoid} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {FieldPair} from '../../components/forms/FieldPair';
+import {NumberField, TextField} from '../../components/forms/FormFields';
+import {FormPage} from '../../components/forms/FormPage';
+import {useSend, useStored} from '../../helpers/state';
+import {useNumberReader} from '../../helpers/typing';
+import {rateCardSaved} from '../../store/rateCards';
+import type {ScreenProps} from '../../typings/screens';
+import {deleteRateCard} from './deleteRateCard';
+import {text} from './messages';
+import {
+  DAY_RATE,
+  OVERTIME,
+  rateCardSchema,
+  readRateCard,
+  typeRateCard,
+  type TypedRateCard,
+} from './rateForm';
 
-export const RateCardEditor = () => <Page title="RateCardEditor">{null}</Page>;
+export const RateCardEditor = ({cardId}: ScreenProps['RateCardEditor']) => {
+  const send = useSend();
+  const numbers = useNumberReader();
+  const cards = useStored(state => state.rateCards.items);
+  const [card] = useState(() => cards.find(({id}) => id === cardId));
+  // A new card starts on the terms of the one before.
+  const [initialValues] = useState(() =>
+    typeRateCard(
+      card ?? {...cards[cards.length - 1], role: '', dayRate: undefined},
+      numbers,
+    ),
+  );
+
+  const save = (typed: TypedRateCard) => {
+    send(
+      rateCardSaved({
+        id: card?.id ?? nanoid(),
+        ...readRateCard(typed, numbers),
+      }),
+    );
+  };
+
+  return (
+    <FormPage
+      title={text(card ? 'bar.edit' : 'bar.add')}
+      initialValues={initialValues}
+      schema={rateCardSchema(numbers)}
+      onSave={save}
+      onDelete={card && (() => send(deleteRateCard(card.id)))}>
+      <TextField name="role" label={text('field.role')} autoFocus={!card} />
+      <FieldPair>
+        <NumberField
+          name="dayRate"
+          label={text('field.dayRate')}
+          rule={DAY_RATE}
+        />
+        <TextField
+          name="currency"
+          label={text('field.currency')}
+          hint={text('hint.currency')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldPair>
+      <NumberField
+        name="otMultiplier"
+        label={text('field.otMultiplier')}
+        hint={text('hint.otMultiplier')}
+        rule={OVERTIME}
+      />
+    </FormPage>
+  );
+};

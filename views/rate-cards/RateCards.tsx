@@ -1,3 +1,49 @@
-import {Page} from '../../components/Page';
+import {ExportBar} from '../../components/ExportBar';
+import {ExportStatus} from '../../components/ExportStatus';
+import {ListPage} from '../../components/lists/ListPage';
+import {ListRow} from '../../components/lists/ListRow';
+import {LIMITS} from '../../core/limits';
+import {exportText} from '../../helpers/export.messages';
+import {useExporter} from '../../helpers/exporter';
+import {useNavigator} from '../../helpers/navigation';
+import {useSend, useStored} from '../../helpers/state';
+import {deleteRateCard} from './deleteRateCard';
+import {text} from './messages';
+import {rateReport, rateSummary} from './rateReport';
 
-export const RateCards = () => <Page title="RateCards">{null}</Page>;
+export const RateCards = () => {
+  const send = useSend();
+  const exporter = useExporter();
+  const {open} = useNavigator();
+  const cards = useStored(state => state.rateCards.items);
+  const pdf = {title: exportText('action.pdf'), make: () => rateReport(cards)};
+  return (
+    <ListPage
+      title={text('bar.title')}
+      items={cards}
+      limit={LIMITS.rateCards}
+      empty={{
+        glyph: 'cash-outline',
+        title: text('empty.title'),
+        detail: text('empty.detail'),
+      }}
+      add={{title: text('bar.add'), onPress: () => open('RateCardEditor', {})}}
+      onDelete={id => send(deleteRateCard(id))}
+      footer={
+        <>
+          <ExportStatus exporter={exporter} />
+          {cards.length > 0 && (
+            <ExportBar exporter={exporter} choices={[pdf]} />
+          )}
+        </>
+      }
+      renderRow={card => (
+        <ListRow
+          title={card.role}
+          detail={rateSummary(card)}
+          onPress={() => open('RateCardEditor', {cardId: card.id})}
+        />
+      )}
+    />
+  );
+};

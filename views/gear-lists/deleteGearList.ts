@@ -1,0 +1,10 @@
+import {undoableDelete} from '../../helpers/undoableDelete';
+import {gearListRemoved, gearListRestored} from '../../store/gearLists';
+import {text} from './messages';
+
+export const deleteGearList = undoableDelete({
+  itemsOf: state => state.gearLists.items,
+  removed: gearListRemoved,
+  restored: gearListRestored,
+  announce: ({name}) => text('list.deleted', {name}),
+});

@@ -1,0 +1,10 @@
+import {undoableDelete} from '../../helpers/undoableDelete';
+import {rateCardRemoved, rateCardRestored} from '../../store/rateCards';
+import {text} from './messages';
+
+export const deleteRateCard = undoableDelete({
+  itemsOf: state => state.rateCards.items,
+  removed: rateCardRemoved,
+  restored: rateCardRestored,
+  announce: ({role}) => text('card.deleted', {role}),
+});
