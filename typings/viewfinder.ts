@@ -1,3 +1,6 @@
+import type {Gate} from './camera';
+import type {LensChoice, Rig} from './rig';
+
 export type AngleTrust = 'calibrated' | 'reported' | 'estimated';
 
 /** One of the phone's own back lenses. */
@@ -13,6 +16,8 @@ export interface PhoneLens {
   /** Zoom runs from 1 to this. */
   maxZoom: number;
   trust: AngleTrust;
+  /** Set when the stream keeps its shape however the interface turns, as a webcam's does. */
+  fixedShape?: 'landscape' | 'portrait';
 }
 
 /** What the feed is showing, which lags behind what was asked of it. */
@@ -42,4 +47,15 @@ export interface FrameLineSet {
   safeAreas: boolean;
   grid: boolean;
   level: boolean;
+}
+
+/** The part of a rig that decides what its lenses see. */
+export type RigOptics = Gate & Pick<Rig, 'lenses' | 'anamorphic' | 'squeeze'>;
+
+/** All that the user has set up to look at. It is plain data, so a capture can keep it. */
+export interface Scene {
+  rig: RigOptics;
+  choice: LensChoice;
+  lines: FrameLineSet;
+  compare: boolean;
 }

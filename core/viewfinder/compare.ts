@@ -1,0 +1,114 @@
+import type {Rect, Size} from '../../typings/geometry';
+import {squeezeName} from '../optics/lenses';
+import {trimDecimals} from '../units/decimals';
+import {PLATE_HEIGHT, plateBoard, plateWidth, type Plate} from './plates';
+import type {Stop} from './stops';
+
+export interface LensFrame {
+  stop: Stop;
+  rect: Rect;
+  tooWide: boolean;
+  /** Absent for a frame that the group's chip stands for. */
+  plate?: Plate;
+}
+
+export interface LensGroup {
+  /** The widest of the frames that share the chip. */
+  first: LensFrame;
+  plate: Plate;
+}
+
+export interface Comparison {
+  /** Widest first. These do not change while the selection moves. */
+  frames: LensFrame[];
+  group: LensGroup | null;
+  /** One of `frames`, or a zoom between its ends. It has a plate even inside the group. */
+  selected: LensFrame;
+}
+
+/** A smaller frame would be mostly hidden by its own label. */
+const LABELS_ACROSS = 3.4;
+const LABELS_DOWN = 3.2;
+/** No corner label goes here, so the chip and the selected label always have somewhere to go. */
+const SPARE: Size = {width: 104, height: 2 * PLATE_HEIGHT + 12};
+/** Opposite corners in turn keep neighbouring labels furthest apart. */
+const CORNER_ORDER = [0, 2, 1, 3];
+
+export const focalName = ({focalMm}: Pick<Stop, 'focalMm'>): string =>
+  trimDecimals(focalMm, 2);
+
+/** What tells a stop from a plain prime of its length: "2×", "zoom", or nothing. */
+export const stopQualifier = (
+  {ownSqueeze, zoom}: Stop,
+  zoomName: string,
+): string =>
+  [
+    ...(ownSqueeze ? [squeezeName(ownSqueeze)] : []),
+    ...(zoom ? [zoomName] : []),
+  ].join(' ');
+
+const groupName = (frames: LensFrame[]): string => {
+  const lengths = frames.map(({stop}) => stop.focalMm);
+  const ends = new Set([Math.min(...lengths), Math.max(...lengths)]);
+  return [...ends].map(focalMm => focalName({focalMm})).join('–');
+};
+
+/** Labels the frames from the widest inwards. The first that finds no room starts the group. */
+export const labelFrames = (
+  bare: LensFrame[],
+  chosen: LensFrame,
+  picture: Size,
+  reserved: Rect[],
+  zoomName: string,
+): Comparison => {
+  const board = plateBoard(picture, reserved);
+  const centre = picture.width / 2;
+  const spare = {
+    ...SPARE,
+    x: centre - SPARE.width / 2,
+    y: picture.height - SPARE.height,
+  };
+  const textOf = ({stop}: LensFrame) =>
+    `${focalName(stop)} ${stopQualifier(stop, zoomName)}`.trim();
+  const atCorner = (frame: LensFrame, index: number) => {
+    const text = textOf(frame);
+    const {width, height} = frame.rect;
+    const roomy =
+      width >= plateWidth(text) * LABELS_ACROSS &&
+      height >= PLATE_HEIGHT * LABELS_DOWN;
+    return roomy || index === 0
+      ? board.atCorner(text, frame.rect, CORNER_ORDER[index % 4], spare)
+      : undefined;
+  };
+
+  let grouping = false;
+  const frames = bare.map((frame, index) => {
+    const cornered = grouping ? undefined : atCorner(frame, index);
+    // The widest is always labelled, so that each zoom into the group leaves fewer lenses.
+    const plate =
+      cornered ??
+      (index ? undefined : board.inColumn(textOf(frame), 0, frame.rect.y));
+    grouping = !plate;
+    return {...frame, plate};
+  });
+
+  const grouped = frames.filter(({plate}) => !plate);
+  const [first] = grouped;
+  const chip =
+    first &&
+    board.inColumn(
+      groupName(grouped),
+      centre,
+      first.rect.y + first.rect.height + PLATE_HEIGHT,
+    );
+
+  const plate =
+    frames.find(({stop}) => stop.key === chosen.stop.key)?.plate ??
+    atCorner(chosen, 3) ??
+    board.inColumn(textOf(chosen), centre, chosen.rect.y - PLATE_HEIGHT);
+  return {
+    frames,
+    group: chip ? {first, plate: chip} : null,
+    selected: {...chosen, plate},
+  };
+};

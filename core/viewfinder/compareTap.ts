@@ -1,0 +1,55 @@
+import type {Point, Rect, Size} from '../../typings/geometry';
+import type {Comparison, LensFrame} from './compare';
+import {middleOfPicture} from './plates';
+import {holds, middleOf, resize, spanOf} from './rects';
+import type {Stop} from './stops';
+
+export interface CompareTap {
+  action: 'select' | 'lookThrough' | 'zoomIn';
+  stop: Stop;
+}
+
+const THUMB: Size = {width: 44, height: 44};
+
+const areaOf = ({width, height}: Rect) => width * height;
+
+/** The label hit, else the tightest frame around the point. Null outside every frame. */
+export const readCompareTap = (
+  {frames, group, selected}: Comparison,
+  point: Point,
+  picture: Size,
+): CompareTap | null => {
+  const on = ({stop}: LensFrame): CompareTap => ({
+    action: stop.key === selected.stop.key ? 'lookThrough' : 'select',
+    stop,
+  });
+  const all = [selected, ...frames];
+  const labels = all.flatMap(frame =>
+    frame.plate ? [{plate: frame.plate, tap: on(frame)}] : [],
+  );
+  if (group) {
+    labels.push({
+      plate: group.plate,
+      tap: {action: 'zoomIn', stop: group.first.stop},
+    });
+  }
+
+  const distance = ({plate}: {plate: Rect}) =>
+    Math.hypot(middleOf(plate).x - point.x, middleOf(plate).y - point.y);
+  // A label answers over a thumb's width, but never takes the middle from the longest lens.
+  const near = holds(middleOfPicture(picture), point)
+    ? []
+    : labels.filter(({plate}) =>
+        holds(resize(plate, spanOf([plate, THUMB])), point),
+      );
+  const label =
+    near.find(({plate}) => holds(plate, point)) ??
+    near.sort((a, b) => distance(a) - distance(b))[0];
+  if (label) {
+    return label.tap;
+  }
+  const [tightest] = all
+    .filter(({rect}) => holds(rect, point))
+    .sort((a, b) => areaOf(a.rect) - areaOf(b.rect));
+  return tightest ? on(tightest) : null;
+};

@@ -1,0 +1,53 @@
+import type {Lens, LensChoice} from '../../typings/rig';
+import type {RigOptics} from '../../typings/viewfinder';
+import {squeezeInForce} from '../optics/lenses';
+
+/** A place where the selection can rest: a prime, a point of a zoom, or a typed length. */
+export interface Stop extends LensChoice {
+  key: string;
+  /** The squeeze in force. */
+  squeeze: number;
+  /** Set when the lens carries a squeeze of its own. */
+  ownSqueeze?: number;
+  zoom: boolean;
+}
+
+const stopOn = (
+  rig: RigOptics,
+  lens: Lens | undefined,
+  focalMm: number,
+): Stop => ({
+  key: `${lens?.id ?? ''}@${focalMm}`,
+  lensId: lens?.id ?? null,
+  focalMm,
+  squeeze: squeezeInForce(rig, lens),
+  ownSqueeze: lens?.squeeze,
+  zoom: lens?.longEndMm !== undefined,
+});
+
+export const stopOf = (rig: RigOptics, {lensId, focalMm}: LensChoice): Stop =>
+  stopOn(
+    rig,
+    rig.lenses.find(({id}) => id === lensId),
+    focalMm,
+  );
+
+/** By width of view, so that a 50 mm 2× stands beside a spherical 25 mm. */
+export const widestFirst = (a: Stop, b: Stop): number =>
+  a.focalMm / a.squeeze - b.focalMm / b.squeeze || a.focalMm - b.focalMm;
+
+/** Every prime, and both ends of every zoom, widest first. */
+export const kitStops = (rig: RigOptics): Stop[] =>
+  rig.lenses
+    .flatMap(lens =>
+      (lens.longEndMm ? [lens.focalMm, lens.longEndMm] : [lens.focalMm]).map(
+        focalMm => stopOn(rig, lens, focalMm),
+      ),
+    )
+    .sort(widestFirst);
+
+/** The same list when it already has the stop. */
+export const withStop = (stops: Stop[], stop: Stop): Stop[] =>
+  stops.some(({key}) => key === stop.key)
+    ? stops
+    : [...stops, stop].sort(widestFirst);
