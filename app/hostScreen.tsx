@@ -1,4 +1,4 @@
-import {useMemo, type ComponentType, type ReactNode} from 'react';
+import {useEffect, useMemo, type ComponentType, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -10,9 +10,11 @@ import {DeviceContext} from '../helpers/device';
 import {ScreenContext} from '../helpers/navigation';
 import {useStored} from '../helpers/state';
 import type {ToolkitStore} from '../store/createStore';
+import type {ScreenName} from '../typings/screens';
 import {ConfirmHost} from './ConfirmHost';
 import {CrashGuard} from './CrashGuard';
 import {Notices} from './Notices';
+import {SCREENS} from './screens';
 
 interface ColouredProps {
   alwaysDark: boolean;
@@ -33,15 +35,17 @@ const Coloured = ({alwaysDark, children}: ColouredProps) => {
 
 /** Each screen is its own React root on a phone, so each gets every provider. */
 export const hostScreen = (
-  View: ComponentType<object>,
-  {
-    device,
-    store,
-    alwaysDark,
-  }: {device: Device; store: ToolkitStore; alwaysDark: boolean},
-): ComponentType<HostedScreenProps> =>
-  function HostedScreen({screenId, role, params}) {
+  name: ScreenName,
+  device: Device,
+  store: ToolkitStore,
+): ComponentType<HostedScreenProps> => {
+  const {view, alwaysDark = false} = SCREENS[name];
+  const View = view() as ComponentType<object>;
+  return function HostedScreen({screenId, role, params}) {
     const screen = useMemo(() => ({screenId, role}), [screenId, role]);
+    useEffect(() => {
+      device.telemetry.track('screenOpened', {screen: name});
+    }, []);
     return (
       <GestureHandlerRootView style={sheet.root}>
         <SafeAreaProvider>
@@ -64,3 +68,4 @@ export const hostScreen = (
       </GestureHandlerRootView>
     );
   };
+};

@@ -16,7 +16,7 @@ export const text = defineTexts('app', {
   'storage.damaged':
     'Your saved {what} were damaged. What could be read is here, and the original is kept aside.',
   'storage.unsaved':
-    'Your {what} could not be saved. Free some space on this phone; saving is tried again on the next change.',
+    'Your {what} could not be saved. Free some space on this phone; saving is tried again when you come back to the app.',
   'storage.what':
     '{slice, select, rigs {rigs} captures {captures} log {takes} gearLists {gear lists} rateCards {rate cards} locations {locations} calibrations {calibrations} other {settings}}',
   'storage.dismiss': 'OK',

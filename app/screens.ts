@@ -19,6 +19,7 @@ import {Kit} from '../views/kit/Kit';
 import {LocationEditor} from '../views/locations/LocationEditor';
 import {Locations} from '../views/locations/Locations';
 import {Log} from '../views/log/Log';
+import {SlateEditor} from '../views/log/SlateEditor';
 import {TakeEditor} from '../views/log/TakeEditor';
 import {MapPlanner} from '../views/map-planner/MapPlanner';
 import {Paywall} from '../views/paywall/Paywall';
@@ -60,6 +61,7 @@ export const SCREENS: {[Name in ScreenName]: ScreenRow<ScreenProps[Name]>} = {
   Calculators: {view: () => Calculators},
   Calculator: {view: () => Calculator},
   Log: {view: () => Log},
+  SlateEditor: {view: () => SlateEditor, modal: true},
   TakeEditor: {view: () => TakeEditor, modal: true},
   Kit: {view: () => Kit},
   Rigs: {view: () => Rigs},

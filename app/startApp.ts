@@ -1,4 +1,3 @@
-import type {ComponentType} from 'react';
 import type {Device} from '../device/ports/device';
 import type {AppRoot, ScreenEntry} from '../device/ports/navigation';
 import {
@@ -32,20 +31,10 @@ const rootFor = ({settings, rigs}: ToolkitState): AppRoot => {
 
 const screenEntries = (device: Device, store: ToolkitStore) =>
   Object.fromEntries(
-    Object.entries(SCREENS).map(
-      ([name, {view, modal = false, alwaysDark = false}]) => [
-        name,
-        {
-          modal,
-          load: () =>
-            hostScreen(view() as ComponentType<object>, {
-              device,
-              store,
-              alwaysDark,
-            }),
-        },
-      ],
-    ),
+    Object.entries(SCREENS).map(([name, {modal = false}]) => [
+      name,
+      {modal, load: () => hostScreen(name as ScreenName, device, store)},
+    ]),
   ) as Record<ScreenName, ScreenEntry>;
 
 /** `prepare` runs on the loaded store before the first screen shows. */

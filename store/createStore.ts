@@ -19,6 +19,7 @@ import {rateCardsShape, rateCardsSlice} from './rateCards';
 import {rigsShape, rigsSlice} from './rigs';
 import type {StoredShape} from './salvage';
 import {settingsShape, settingsSlice} from './settings';
+import {slateShape, slateSlice} from './slate';
 import {
   storageHealthSlice,
   troubleFound,
@@ -46,8 +47,7 @@ export const createToolkitStore = (device: Device) => {
       serialize: false,
       deserialize: false,
       storage: guardStorage({
-        storage: device.storage,
-        clock: device.clock,
+        ...device,
         shape,
         migrations: MIGRATIONS[name] ?? [],
         report: trouble =>
@@ -68,6 +68,7 @@ export const createToolkitStore = (device: Device) => {
     calibrations: stored(calibrationsSlice, calibrationsShape),
     captures: stored(capturesSlice, capturesShape),
     log: stored(logSlice, logShape),
+    slate: stored(slateSlice, slateShape),
     gearLists: stored(gearListsSlice, gearListsShape),
     rateCards: stored(rateCardsSlice, rateCardsShape),
     locations: stored(locationsSlice, locationsShape),

@@ -34,6 +34,7 @@ export interface ScreenProps {
   Calculator: {calculatorId: string};
 
   Log: NoProps;
+  SlateEditor: {field?: string};
   TakeEditor: {takeId?: string};
 
   Kit: NoProps;
