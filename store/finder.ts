@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {array, boolean, enums, nullable, number, size, type} from 'superstruct';
 import {ASPECT_RATIO, DISTANCE} from '../core/input/rules';
+import {snapRatio, STANDARD_RATIOS} from '../core/viewfinder/frameLines';
 import type {FrameLineSet} from '../typings/viewfinder';
 
 export interface FinderState extends FrameLineSet {
@@ -41,6 +42,24 @@ export const finderSlice = createSlice({
   name: 'finder',
   initialState,
   reducers: {
+    ratioToggled: (state, {payload}: PayloadAction<number>) => {
+      const others = state.ratios.filter(each => each !== payload);
+      state.ratios =
+        others.length < state.ratios.length ? others : [...others, payload];
+    },
+    /** Takes the last custom ratio's place. One that reads as a standard ratio switches that on. */
+    customRatioSet: (state, {payload}: PayloadAction<number>) => {
+      const chosen = snapRatio(payload);
+      const standard = STANDARD_RATIOS.includes(chosen);
+      const replaced = standard ? null : state.custom;
+      state.ratios = [
+        ...new Set([
+          ...state.ratios.map(each => (each === replaced ? chosen : each)),
+          chosen,
+        ]),
+      ];
+      state.custom = standard ? state.custom : payload;
+    },
     finderChanged: (state, {payload}: PayloadAction<Partial<FinderState>>) => ({
       ...state,
       ...payload,
@@ -48,4 +67,5 @@ export const finderSlice = createSlice({
   },
 });
 
-export const {finderChanged} = finderSlice.actions;
+export const {ratioToggled, customRatioSet, finderChanged} =
+  finderSlice.actions;

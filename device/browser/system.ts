@@ -1,12 +1,25 @@
 import {commonSystem} from '../local/system';
 import type {SystemPort} from '../ports/system';
 
+const NOTCH_PIXELS = 100;
+const PINCH_PER_NOTCH = 1.18;
+
 const nothing = () => {};
 
 /** A page has no back button, haptics or system settings of its own. */
 export const browserSystem: SystemPort = {
   ...commonSystem,
   watchBackButton: () => nothing,
+  watchWheel: listener => {
+    const onWheel = (event: WheelEvent) => {
+      if ((event.target as Element).closest('[data-testid=picture]')) {
+        event.preventDefault();
+        listener(PINCH_PER_NOTCH ** (-event.deltaY / NOTCH_PIXELS));
+      }
+    };
+    window.addEventListener('wheel', onWheel, {passive: false});
+    return () => window.removeEventListener('wheel', onWheel);
+  },
   watchUncaughtErrors: listener => {
     window.addEventListener('error', event => listener(event.error));
     window.addEventListener('unhandledrejection', event =>

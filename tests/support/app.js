@@ -9,9 +9,31 @@ import {preferencesChanged} from '../../store/settings';
 import {fakeDevice} from '../fakes/device';
 import {fakeSystem} from '../fakes/system';
 
-/** Lets promises and zero-delay timers finish. */
-export const settle = () =>
-  act(() => new Promise(resolve => setTimeout(resolve, 0)));
+const PORTRAIT = {'camera-screen': [390, 793], picture: [390, 500]};
+const laidOut = new WeakSet();
+
+const tick = () => act(() => new Promise(resolve => setTimeout(resolve, 0)));
+
+/** Jest has no layout, so this gives a size, by test id, to the views that measure themselves. */
+export const layOut = async (sizes = PORTRAIT, {again = true} = {}) => {
+  for (const [testID, [width, height]] of Object.entries(sizes)) {
+    for (const view of screen.queryAllByTestId(testID)) {
+      if (again || !laidOut.has(view)) {
+        laidOut.add(view);
+        fireEvent(view, 'layout', {
+          nativeEvent: {layout: {x: 0, y: 0, width, height}},
+        });
+        await tick();
+      }
+    }
+  }
+};
+
+/** Lets promises, zero-delay timers and first layouts finish. */
+export const settle = async () => {
+  await tick();
+  await layOut(PORTRAIT, {again: false});
+};
 
 const setUp = (store, {camera = 'ALEXA 35', mode, lenses}) => {
   const body = CAMERAS.find(({name}) => name === camera);

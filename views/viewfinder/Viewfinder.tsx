@@ -1,3 +1,23 @@
-import {Page} from '../../components/Page';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useActiveSetup} from '../../helpers/activeSetup';
+import {FIXED} from '../../helpers/colours';
+import {useMeasure} from '../../helpers/measure';
+import {FinderScreen} from './FinderScreen';
 
-export const Viewfinder = () => <Page title="Viewfinder">{null}</Page>;
+const sheet = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: FIXED.bar, userSelect: 'none'},
+});
+
+export const Viewfinder = () => {
+  const setup = useActiveSetup();
+  const insets = useSafeAreaInsets();
+  const [screen, onLayout] = useMeasure();
+  return (
+    <View testID="camera-screen" onLayout={onLayout} style={sheet.screen}>
+      {setup && screen && (
+        <FinderScreen setup={setup} screen={screen} insets={insets} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,42 @@
+import {memo} from 'react';
+import {StyleSheet, Text} from 'react-native';
+import {FIXED} from '../../helpers/colours';
+import {Glyph, type GlyphName} from '../Glyph';
+import {Touchable} from '../Touchable';
+
+interface ToolButtonProps {
+  title: string;
+  glyph: GlyphName;
+  /** Given for a switch. */
+  on?: boolean;
+  /** For a screen reader, where the title is too short. */
+  label?: string;
+  testID?: string;
+  onPress: () => void;
+}
+
+export const TOOL_WIDTH = 62;
+
+const sheet = StyleSheet.create({
+  button: {width: TOOL_WIDTH, height: 56, alignItems: 'center', gap: 2},
+  title: {color: FIXED.onBar, fontSize: 12},
+  on: {color: FIXED.amber, fontWeight: '700'},
+});
+
+export const ToolButton = memo(
+  ({title, glyph, on, label = title, ...button}: ToolButtonProps) => (
+    <Touchable
+      {...button}
+      aria-label={label}
+      aria-selected={on}
+      style={sheet.button}>
+      <Glyph name={glyph} colour={on ? FIXED.amber : FIXED.onBar} size={24} />
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={[sheet.title, on && sheet.on]}>
+        {title}
+      </Text>
+    </Touchable>
+  ),
+);

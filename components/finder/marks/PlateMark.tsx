@@ -1,0 +1,48 @@
+import {memo} from 'react';
+import {Platform} from 'react-native';
+import {G, Rect, Text} from 'react-native-svg';
+import {PLATE_FONT_SIZE, type Plate} from '../../../core/viewfinder/plates';
+import {FIXED} from '../../../helpers/colours';
+
+interface PlateMarkProps extends Plate {
+  look: keyof typeof LOOKS;
+  testID?: string;
+}
+
+const LOOKS = {
+  plain: {ground: FIXED.plate, ink: FIXED.onBar},
+  selected: {ground: FIXED.amber, ink: FIXED.onAmber},
+  tooWide: {ground: FIXED.alarm, ink: FIXED.onBar},
+  button: {ground: FIXED.onBar, ink: FIXED.plate},
+};
+
+/** A browser sets SVG text in a serif unless told otherwise. */
+export const SVG_FONT = Platform.select({
+  web: 'Roboto, Helvetica, Arial, sans-serif',
+});
+
+const BASELINE = 0.36;
+
+export const PlateMark = memo(
+  ({text, x, y, width, height, look, testID}: PlateMarkProps) => (
+    <G testID={testID}>
+      <Rect
+        x={x}
+        y={y}
+        width={width}
+        height={height}
+        fill={LOOKS[look].ground}
+      />
+      <Text
+        x={x + width / 2}
+        y={y + height / 2 + PLATE_FONT_SIZE * BASELINE}
+        textAnchor="middle"
+        fontFamily={SVG_FONT}
+        fontSize={PLATE_FONT_SIZE}
+        fontWeight="bold"
+        fill={LOOKS[look].ink}>
+        {text}
+      </Text>
+    </G>
+  ),
+);

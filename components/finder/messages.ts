@@ -1,0 +1,31 @@
+import {defineTexts} from '../../helpers/texts';
+
+export const finderText = defineTexts('finder', {
+  'label.gate': 'Gate',
+  'label.zoom': 'zoom',
+  'picture.one': 'Picture through the {lens}',
+  'picture.compare': 'Lens Compare, with the {lens} selected',
+  'picture.lookThrough': 'Look through this lens',
+  'picture.zoomIn': 'Zoom in on the long lenses',
+  'picture.focus': 'Focus and expose on the middle',
+  'compare.wayBack': 'All lenses',
+  'dial.label': 'Focal length',
+  'dial.tooWide': '{lens}, wider than can be shown',
+  'tooWide.detail': '{share}% of the {axis} shown · {widestMm} mm fits',
+  'tooWide.width': 'width',
+  'tooWide.height': 'height',
+  'denied.title': 'The camera is switched off for this app',
+  'denied.detail':
+    'Frames are drawn over the live picture, which never leaves this phone. Allow the camera in system settings.',
+  'absent.title': 'No back camera',
+  'absent.detail':
+    'This device has no picture to draw on. The figures and calculators still work.',
+  'failed.title': 'The camera stopped',
+  'failed.detail': 'Another app may be using it. Close that app and try again.',
+});
+
+/** For `planFinder`. */
+export const FINDER_WORDS = {
+  gate: finderText('label.gate'),
+  zoom: finderText('label.zoom'),
+};

@@ -1,0 +1,103 @@
+import {useMemo, useRef, useState, useSyncExternalStore} from 'react';
+import {observable} from '../core/observable';
+import {followPinch} from '../core/viewfinder/pinch';
+import {kitStops, stopOf, type Stop} from '../core/viewfinder/stops';
+import type {LensChoice} from '../typings/rig';
+import type {RigOptics} from '../typings/viewfinder';
+import {useDevice} from './device';
+import {useLatest} from './latest';
+
+interface Moving {
+  gesture: 'pinch' | 'dial';
+  choice: LensChoice;
+}
+
+/** These functions never change. */
+export interface LensControls {
+  select(choice: LensChoice): void;
+  /** `factor` is the change in the pinch's scale since the last call. */
+  pinchBy(factor: number): void;
+  dialTo(choice: LensChoice): void;
+  /** Ends a pinch or a drag of the dial. */
+  release(): void;
+}
+
+export interface LensSelection {
+  /** Follows the fingers; `onChoose` hears of it when they lift. */
+  choice: LensChoice;
+  gesture: Moving['gesture'] | null;
+  stops: Stop[];
+  controls: LensControls;
+}
+
+const same = (a: LensChoice, b: LensChoice) =>
+  a.lensId === b.lensId && a.focalMm === b.focalMm;
+
+/** Switches lens by tap, pinch and dial. While `frozen`, nothing switches. */
+export const useLensSelection = (
+  rig: RigOptics,
+  settled: LensChoice,
+  onChoose: (choice: LensChoice) => void,
+  frozen = false,
+): LensSelection => {
+  const {system} = useDevice();
+  // An external store renders within the touch's own frame, where state would wait for the next.
+  const [live] = useState(() => observable<Moving | null>(null));
+  const moving = useSyncExternalStore(live.subscribe, live.get);
+  const stops = useMemo(() => kitStops(rig), [rig]);
+  const pinch = useRef<ReturnType<typeof followPinch> | null>(null);
+  // A zoom that was picked keeps the pinch. One that a pinch stepped onto is only passed through.
+  const onZoom = useRef(true);
+
+  const move = (gesture: Moving['gesture'], choice: LensChoice) => {
+    const last = live.get();
+    if (!frozen && !(last && same(last.choice, choice))) {
+      live.set({gesture, choice});
+    }
+  };
+
+  const select = useLatest(({lensId, focalMm}: LensChoice) => {
+    if (!frozen) {
+      onZoom.current = true;
+      onChoose({lensId, focalMm});
+    }
+  });
+
+  const pinchBy = useLatest((factor: number) => {
+    pinch.current ??= followPinch(stops, stopOf(rig, settled), onZoom.current);
+    const {choice, stepped} = pinch.current(factor);
+    move('pinch', choice);
+    if (stepped && !frozen) {
+      system.hapticTick();
+    }
+  });
+
+  const dialTo = useLatest((choice: LensChoice) => {
+    move('dial', choice);
+    system.hapticTick();
+  });
+
+  const release = useLatest(() => {
+    const last = live.get();
+    pinch.current = null;
+    if (last) {
+      const {gesture, choice} = last;
+      const stayed = onZoom.current && choice.lensId === settled.lensId;
+      select(choice);
+      // Pushing against a zoom's end hands the pinch back to the primes.
+      onZoom.current = gesture === 'dial' || (stayed && !same(choice, settled));
+      live.set(null);
+    }
+  });
+
+  const controls = useMemo(
+    () => ({select, pinchBy, dialTo, release}),
+    [select, pinchBy, dialTo, release],
+  );
+  return {
+    choice: moving?.choice ?? settled,
+    gesture: moving?.gesture ?? null,
+    stops,
+    controls,
+  };
+};

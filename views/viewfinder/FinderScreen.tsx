@@ -1,0 +1,191 @@
+import {memo, useCallback, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {EdgeInsets} from 'react-native-safe-area-context';
+import {CameraTrouble} from '../../components/finder/CameraTrouble';
+import {FocalDial} from '../../components/finder/dial/FocalDial';
+import {stopOf} from '../../core/viewfinder/stops';
+import type {FeedHandle} from '../../device/ports/camera';
+import type {ActiveSetup} from '../../helpers/activeSetup';
+import {useLatest} from '../../helpers/latest';
+import {useLiveCamera} from '../../helpers/liveCamera';
+import {isUpright, useMeasure} from '../../helpers/measure';
+import {useSend, useStored} from '../../helpers/state';
+import {finderChanged} from '../../store/finder';
+import type {Size} from '../../typings/geometry';
+import {FinderHeader} from './FinderHeader';
+import {FinderLayout} from './FinderLayout';
+import {FinderPicture} from './FinderPicture';
+import {Readout} from './readout/Readout';
+import {DistanceSheet} from './sheets/DistanceSheet';
+import {LensSheet} from './sheets/LensSheet';
+import {LinesSheet} from './sheets/LinesSheet';
+import {LastCapture} from './shutter/LastCapture';
+import {Shutter} from './shutter/Shutter';
+import {useAttitude} from './useAttitude';
+import {useFinderTools} from './useFinderTools';
+import {useLiveFinder} from './useLiveFinder';
+import {useMetering} from './useMetering';
+
+interface FinderScreenProps {
+  setup: ActiveSetup;
+  screen: Size;
+  insets: EdgeInsets;
+}
+
+/** Narrower than this, in points, the readout takes two rows. */
+const ONE_ROW_READOUT = 600;
+const MIDDLE = {x: 0, y: 0};
+
+// A lens switch leaves these alone.
+const StillShutter = memo(Shutter);
+const StillLastCapture = memo(LastCapture);
+
+const sheet = StyleSheet.create({
+  fill: {flex: 1},
+  picture: {flex: 1, overflow: 'hidden'},
+});
+
+export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
+  const {rig, mode, retired} = setup;
+  const send = useSend();
+  const stored = useStored(state => state.finder);
+  const upright = isUpright(screen);
+  const landscape = screen.width > screen.height;
+  const [picture, onPictureLayout] = useMeasure();
+  const [opened, setOpened] = useState<'lines' | 'lens' | 'distance' | null>(
+    null,
+  );
+
+  const camera = useLiveCamera();
+  const handle = useRef<FeedHandle>(null);
+  const finder = useLiveFinder(setup, stored, camera.lenses, picture, upright);
+  const metering = useMetering(handle, camera.feed, upright);
+  const {attitude, words} = useAttitude();
+  const {scene, selection, request, busy, setBusy} = finder;
+
+  const locked = !!metering.spot?.locked;
+  const toggleCompare = useLatest(
+    () => busy || send(finderChanged({compare: !stored.compare})),
+  );
+  const tools = useFinderTools({
+    landscape,
+    compare: stored.compare,
+    locked,
+    onCompare: toggleCompare,
+    onLines: useLatest(() => busy || setOpened('lines')),
+    onLock: useLatest(() =>
+      locked
+        ? metering.release()
+        : metering.meter(metering.spot?.direction ?? MIDDLE, true),
+    ),
+  });
+
+  const currentShot = useLatest(() => {
+    const {feed} = camera;
+    const caughtUp =
+      feed &&
+      feed.lens.id === request?.lens.id &&
+      Math.abs(feed.zoom / request.zoom - 1) < 0.01;
+    return {
+      scene,
+      cameraName: rig.cameraName,
+      modeLabel: rig.modeLabel,
+      upright,
+      feed: caughtUp ? feed : null,
+    };
+  });
+  const failed = camera.status === 'failed';
+  const close = useCallback(() => setOpened(null), []);
+  const panel = {landscape, onClose: close};
+
+  return (
+    <>
+      <View
+        style={[
+          sheet.fill,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          },
+        ]}>
+        <FinderLayout
+          landscape={landscape}
+          header={
+            <FinderHeader
+              rig={rig}
+              mode={mode}
+              retired={retired}
+              lens={(camera.feed ?? request)?.lens}
+            />
+          }
+          picture={
+            <View
+              testID="picture"
+              onLayout={onPictureLayout}
+              style={sheet.picture}>
+              {picture && (
+                <FinderPicture
+                  {...{
+                    finder,
+                    camera,
+                    handle,
+                    metering,
+                    attitude,
+                    picture,
+                    upright,
+                  }}
+                  onLookThrough={toggleCompare}
+                />
+              )}
+              <CameraTrouble camera={camera} />
+            </View>
+          }
+          readout={
+            <Readout
+              gate={rig}
+              stop={stopOf(rig, scene.choice)}
+              finder={stored}
+              tilt={words}
+              stacked={
+                !landscape || (picture?.width ?? screen.width) < ONE_ROW_READOUT
+              }
+              onLens={useLatest(() => busy || setOpened('lens'))}
+              onDistance={useLatest(() => setOpened('distance'))}
+            />
+          }
+          dial={
+            <FocalDial
+              rig={rig}
+              selection={selection}
+              vertical={landscape}
+              phoneLenses={camera.lenses}
+              upright={upright}
+            />
+          }
+          tools={tools}
+          shutter={
+            <StillShutter
+              feed={handle}
+              currentShot={currentShot}
+              failed={failed}
+              onBusy={setBusy}
+            />
+          }
+          lastCapture={<StillLastCapture />}
+        />
+      </View>
+      {opened === 'lines' && <LinesSheet {...panel} />}
+      {opened === 'distance' && <DistanceSheet {...panel} />}
+      {opened === 'lens' && (
+        <LensSheet
+          {...panel}
+          rig={rig}
+          focalMm={scene.choice.focalMm}
+          onChoose={selection.controls.select}
+        />
+      )}
+    </>
+  );
+};

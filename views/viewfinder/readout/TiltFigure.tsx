@@ -1,0 +1,40 @@
+import {memo} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {text} from '../messages';
+import {Figure, FIGURE_TEXT, figureSheet} from './Figure';
+
+interface TiltFigureProps {
+  words: SharedValue<string>;
+  centred: boolean;
+}
+
+// Only an input's text can change without a React render.
+const LiveText = Animated.createAnimatedComponent(TextInput);
+
+const sheet = StyleSheet.create({
+  live: {width: '100%', padding: 0, pointerEvents: 'none'},
+  centred: {textAlign: 'center'},
+});
+
+export const TiltFigure = memo(({words, centred}: TiltFigureProps) => {
+  const live = useAnimatedProps(
+    () => ({text: words.get(), defaultValue: words.get()} as TextInputProps),
+  );
+  return (
+    <Figure caption={text('readout.tilt')} centred={centred}>
+      <LiveText
+        testID="readout-tilt"
+        aria-label={text('readout.tilt')}
+        readOnly
+        tabIndex={-1}
+        animatedProps={live}
+        maxFontSizeMultiplier={FIGURE_TEXT.maxFontSizeMultiplier}
+        style={[figureSheet.value, sheet.live, centred && sheet.centred]}
+      />
+    </Figure>
+  );
+});

@@ -1,0 +1,74 @@
+import {Chips} from '../../../components/forms/Chips';
+import {commonText} from '../../../components/messages';
+import {ASPECT_RATIO} from '../../../core/input/rules';
+import {ratioName, STANDARD_RATIOS} from '../../../core/viewfinder/frameLines';
+import {useSend, useStored} from '../../../helpers/state';
+import {
+  customRatioSet,
+  finderChanged,
+  ratioToggled,
+} from '../../../store/finder';
+import {text} from '../messages';
+import {FinderSheet, type FinderSheetProps} from './FinderSheet';
+import {NumberPrompt} from './NumberPrompt';
+
+const EXTRACTIONS = [100, 95, 90, 80] as const;
+const AIDS = ['fill', 'safeAreas', 'grid', 'level'] as const;
+const SURROUNDS = ['clear', 'dim', 'black'] as const;
+
+export const LinesSheet = (panel: FinderSheetProps) => {
+  const send = useSend();
+  const finder = useStored(state => state.finder);
+  const ratios = new Set([
+    ...STANDARD_RATIOS,
+    ...(finder.custom ? [finder.custom] : []),
+    ...finder.ratios,
+  ]);
+  return (
+    <FinderSheet {...panel} title={text('lines.title')}>
+      <Chips
+        label={text('lines.ratios')}
+        options={[...ratios].map(value => ({value, title: ratioName(value)}))}
+        chosen={finder.ratios}
+        onPress={ratio => send(ratioToggled(ratio))}
+      />
+      <Chips
+        label={text('lines.extraction')}
+        options={EXTRACTIONS.map(value => ({
+          value,
+          title: value < 100 ? `${value}%` : text('lines.extractionOff'),
+        }))}
+        chosen={finder.extractionPct}
+        onPress={extractionPct => send(finderChanged({extractionPct}))}
+      />
+      <Chips
+        label={text('lines.show')}
+        options={AIDS.map(value => ({value, title: text(`lines.${value}`)}))}
+        chosen={AIDS.filter(aid => finder[aid])}
+        onPress={aid => send(finderChanged({[aid]: !finder[aid]}))}
+      />
+      <Chips
+        label={text('lines.surround')}
+        options={SURROUNDS.map(value => ({
+          value,
+          title: text(`surround.${value}`),
+        }))}
+        chosen={finder.surround}
+        onPress={surround => send(finderChanged({surround}))}
+      />
+      <NumberPrompt
+        label={text('lines.custom')}
+        rule={ASPECT_RATIO}
+        initial={finder.custom}
+        actions={[
+          {
+            title: commonText('action.add'),
+            take: ratio => {
+              send(customRatioSet(ratio));
+            },
+          },
+        ]}
+      />
+    </FinderSheet>
+  );
+};
