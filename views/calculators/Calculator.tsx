@@ -1,3 +1,83 @@
+import {useState} from 'react';
+import {Explainer} from '../../components/Explainer';
 import {Page} from '../../components/Page';
+import {useActiveSetup} from '../../helpers/activeSetup';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useStored} from '../../helpers/state';
+import {useNumberReader} from '../../helpers/typing';
+import type {ScreenProps} from '../../typings/screens';
+import {CalculatorForm} from './CalculatorForm';
+import {CALCULATORS} from './catalogue';
+import {evaluate, type Entries, type Line} from './form/evaluate';
+import {FormatChooser} from './FormatChooser';
+import {calculatorText as say} from './messages';
 
-export const Calculator = () => <Page title="Calculator">{null}</Page>;
+export const Calculator = ({calculatorId}: ScreenProps['Calculator']) => {
+  const {id, sheet, pro, usesFormat} = CALCULATORS.find(
+    entry => entry.id === calculatorId,
+  )!;
+  const {open} = useNavigator();
+  const {isPro} = useProGate();
+  const setup = useActiveSetup();
+  const numbers = useNumberReader();
+  const mainsHz = useStored(state => state.settings.mainsHz);
+  const [entries, setEntries] = useState<Entries>({});
+  const [choosingFor, setChoosingFor] = useState<Line | null>(null);
+
+  const title = say(`title.${id}`);
+  const pickCamera = () => open('CameraPicker', {});
+  const enter = ({name, field}: Line, text: string) =>
+    setEntries(before => ({...before, [name]: {text, replaces: field.preset}}));
+
+  if (pro && !isPro) {
+    return (
+      <Page title={title}>
+        <Explainer
+          glyph="lock-closed-outline"
+          title={say('locked.title')}
+          detail={say('locked.detail')}
+          action={{
+            title: say('locked.action'),
+            onPress: () => open('Paywall', {feature: pro}),
+          }}
+        />
+      </Page>
+    );
+  }
+  if (!setup) {
+    return (
+      <Page title={title}>
+        <Explainer
+          glyph="videocam-outline"
+          title={say('noRig.title')}
+          detail={say('noRig.detail')}
+          action={{title: say('noRig.action'), onPress: pickCamera}}
+        />
+      </Page>
+    );
+  }
+  if (choosingFor) {
+    return (
+      <FormatChooser
+        title={choosingFor.field.label}
+        onCancel={() => setChoosingFor(null)}
+        onChoose={key => {
+          enter(choosingFor, key);
+          setChoosingFor(null);
+        }}
+      />
+    );
+  }
+  return (
+    <Page title={title} body="fixed">
+      <CalculatorForm
+        evaluation={evaluate(sheet, {setup, numbers, mainsHz}, entries)}
+        format={usesFormat && setup.rig}
+        onPickCamera={pickCamera}
+        onEnter={enter}
+        onChooseFormat={setChoosingFor}
+      />
+    </Page>
+  );
+};

@@ -1,3 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Copy} from '../../components/Copy';
+import {FigureTable} from '../../components/FigureTable';
 import {Page} from '../../components/Page';
+import {ARTICLES} from '../../data/fieldGuide/articles';
+import {GUTTER} from '../../helpers/colours';
+import {useNavigator} from '../../helpers/navigation';
+import type {ScreenProps} from '../../typings/screens';
+import {guideText} from './messages';
 
-export const GuideArticle = () => <Page title="GuideArticle">{null}</Page>;
+const sheet = StyleSheet.create({
+  column: {width: '100%', maxWidth: 640, alignSelf: 'center'},
+  text: {padding: GUTTER, gap: 12},
+  paragraph: {lineHeight: 24},
+  action: {margin: GUTTER},
+});
+
+export const GuideArticle = ({articleId}: ScreenProps['GuideArticle']) => {
+  const {open} = useNavigator();
+  const {title, paragraphs, table, calculator} = ARTICLES.find(
+    ({id}) => id === articleId,
+  )!;
+  return (
+    <Page title={title}>
+      <View style={sheet.column}>
+        <View style={sheet.text}>
+          {paragraphs.map(paragraph => (
+            <Copy key={paragraph} style={sheet.paragraph}>
+              {paragraph}
+            </Copy>
+          ))}
+        </View>
+        {table && (
+          <FigureTable
+            title={table.title}
+            rows={table.rows.map(([label, value]) => ({
+              label,
+              values: [value],
+            }))}
+          />
+        )}
+        {calculator && (
+          <ActionButton
+            title={guideText('action.calculate')}
+            look="main"
+            onPress={() => open('Calculator', {calculatorId: calculator})}
+            style={sheet.action}
+          />
+        )}
+      </View>
+    </Page>
+  );
+};

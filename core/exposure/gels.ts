@@ -1,0 +1,66 @@
+import type {Gel} from '../../typings/gel';
+
+export interface GelStack {
+  gels: Gel[];
+  mired: number;
+  /** The shift still wanted once the stack is on. */
+  residual: number;
+  /** Null unless every gel's transmission is published. */
+  stopsLost: number | null;
+}
+
+const toMired = (kelvin: number) => 1e6 / kelvin;
+
+export const miredShift = (sourceK: number, targetK: number): number =>
+  toMired(targetK) - toMired(sourceK);
+
+/** Null when the shift goes bluer than any temperature. */
+export const shiftedKelvin = (
+  sourceK: number,
+  shift: number,
+): number | null => {
+  const mired = toMired(sourceK) + shift;
+  return mired >= 1 ? 1e6 / mired : null;
+};
+
+const stackOf = (gels: Gel[], shift: number): GelStack => {
+  const mired = gels.reduce((sum, gel) => sum + gel.mired, 0);
+  const passed = gels.reduce(
+    (share, gel) => (share * (gel.transmissionPct ?? 0)) / 100,
+    1,
+  );
+  return {
+    gels,
+    mired,
+    residual: shift - mired,
+    stopsLost: passed ? Math.log2(1 / passed) : null,
+  };
+};
+
+const doubts = ({gels}: GelStack) => gels.filter(gel => gel.unconfirmed).length;
+
+// Ties go to fewer gels, then to surer figures, then to more light.
+const better = (a: GelStack, b: GelStack): GelStack =>
+  (Math.abs(a.residual) - Math.abs(b.residual) ||
+    a.gels.length - b.gels.length ||
+    doubts(a) - doubts(b) ||
+    (a.stopsLost ?? 99) - (b.stopsLost ?? 99)) <= 0
+    ? a
+    : b;
+
+/** The closest gel or pair in one maker's range, and the closest with one gel at most. */
+export const chooseGels = (
+  shift: number,
+  range: readonly Gel[],
+): {best: GelStack; single: GelStack} => {
+  const single = range
+    .map(gel => stackOf([gel], shift))
+    .reduce(better, stackOf([], shift));
+  // Where bare light beats every gel, a pair could win only by cancelling itself out.
+  const pairs = single.gels.length
+    ? range.flatMap((first, index) =>
+        range.slice(index).map(second => stackOf([first, second], shift)),
+      )
+    : [];
+  return {best: pairs.reduce(better, single), single};
+};

@@ -1,0 +1,25 @@
+import type {CodecFamily} from '../../typings/codec';
+import {proRes} from './apple';
+import {arriRaw} from './arri';
+import {dnxHr} from './avid';
+import {blackmagicRaw} from './blackmagicDesign';
+import {cinemaRawLight, xfAvc} from './canon';
+import {xavc, xOcn} from './sony';
+
+/** docs/formulas.md credits the figures. */
+export const CODEC_FAMILIES: readonly CodecFamily[] = [
+  proRes,
+  dnxHr,
+  arriRaw,
+  xOcn,
+  xavc,
+  blackmagicRaw,
+  cinemaRawLight,
+  xfAvc,
+];
+
+/** The name of the codec that a camera most likely records within a family. */
+export const usualCodec = (family: CodecFamily, cameraId: string): string =>
+  family === arriRaw && cameraId.startsWith('arri-alexa-35')
+    ? '13-bit'
+    : family.usual;

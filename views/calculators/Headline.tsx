@@ -1,0 +1,59 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {FIXED, GUTTER} from '../../helpers/colours';
+import type {Evaluation} from './form/evaluate';
+import {calculatorText as say} from './messages';
+
+/** It is pinned, so very large text would leave the fields no room. */
+const MOST_MAGNIFIED = 1.4;
+
+const sheet = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 12,
+    minHeight: 60,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    backgroundColor: FIXED.plate,
+  },
+  figure: {flexGrow: 1, maxWidth: '100%'},
+  label: {color: FIXED.mutedOnBar, fontSize: 13},
+  value: {
+    color: FIXED.amber,
+    fontSize: 20,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  blocked: {flex: 1, color: FIXED.onBar, fontSize: 15},
+});
+
+/** The main figures, or the field that stands in their way. */
+export const Headline = ({lines, answer}: Evaluation) => {
+  const blocking = lines.find(line => line.error);
+  return (
+    <View testID="headline" aria-live="polite" style={sheet.strip}>
+      {blocking && (
+        <Text maxFontSizeMultiplier={MOST_MAGNIFIED} style={sheet.blocked}>
+          {say(blocking.text.trim() ? 'blocked.wrong' : 'blocked.empty', {
+            field: blocking.field.label,
+          })}
+        </Text>
+      )}
+      {answer?.headline.map(([label, value], place) => (
+        <View
+          key={place}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={sheet.figure}>
+          <Text maxFontSizeMultiplier={MOST_MAGNIFIED} style={sheet.label}>
+            {label}
+          </Text>
+          <Text maxFontSizeMultiplier={MOST_MAGNIFIED} style={sheet.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
