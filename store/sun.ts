@@ -1,10 +1,78 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {type} from 'superstruct';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {nullable, type} from 'superstruct';
+import {placeAt} from '../data/places/places';
+import type {LocationTrouble} from '../device/ports/location';
+import type {Place} from '../typings/place';
+import {PLACE_FIELDS} from './placeShape';
+import type {Thunk} from './thunk';
 
-export const sunShape = type({});
+interface SunState {
+  /** The last place typed, pinned or opened. It is stored for a phone with no GPS. */
+  chosen: Place | null;
+  /** Every launch starts from the phone's own position. */
+  followsGps: boolean;
+  fix: Place | null;
+  gps: 'unasked' | 'seeking' | 'found' | LocationTrouble;
+  /** Null for today. */
+  date: string | null;
+}
+
+const initialState: SunState = {
+  chosen: null,
+  followsGps: true,
+  fix: null,
+  gps: 'unasked',
+  date: null,
+};
+
+export const sunShape = type({chosen: nullable(type(PLACE_FIELDS))});
 
 export const sunSlice = createSlice({
   name: 'sun',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    placeChosen: (state, {payload}: PayloadAction<Place>) => {
+      const {name, lat, lon, tzId} = payload;
+      state.chosen = {name, lat, lon, tzId};
+      state.followsGps = false;
+    },
+    gpsChosen: state => {
+      state.followsGps = true;
+    },
+    dateChosen: (state, {payload}: PayloadAction<string | null>) => {
+      state.date = payload;
+    },
+    gpsAsked: state => {
+      state.gps = 'seeking';
+    },
+    gpsAnswered: (state, {payload}: PayloadAction<Place | LocationTrouble>) => {
+      if (typeof payload === 'string') {
+        state.gps = payload;
+      } else {
+        state.gps = 'found';
+        state.fix = payload;
+      }
+    },
+  },
 });
+
+export const {placeChosen, gpsChosen, dateChosen} = sunSlice.actions;
+const {gpsAsked, gpsAnswered} = sunSlice.actions;
+
+type WithSun = {sun: SunState};
+
+export const locate =
+  (): Thunk<Promise<void>, WithSun> =>
+  async (dispatch, getState, {location}) => {
+    if (getState().sun.gps !== 'seeking') {
+      dispatch(gpsAsked());
+      const answer = await location.locate();
+      dispatch(
+        gpsAnswered(typeof answer === 'string' ? answer : placeAt(answer)),
+      );
+    }
+  };
+
+/** The place that the Sun tab plans for. */
+export const selectSunPlace = ({sun}: WithSun): Place | null =>
+  (sun.followsGps && sun.fix) || sun.chosen;

@@ -1,3 +1,6 @@
+import {readPosition} from '../local/geolocation';
 import type {LocationPort} from '../ports/location';
 
-export const browserLocation = {} as LocationPort;
+export const browserLocation: LocationPort = {
+  locate: () => readPosition(navigator.geolocation),
+};

@@ -1,3 +1,4 @@
 import type {MapPort} from '../ports/map';
 
-export const browserMap = {} as MapPort;
+// The preview contacts no other host.
+export const browserMap: MapPort = {tiles: () => null};

@@ -1,3 +1,4 @@
-import type {NotificationsPort} from '../ports/notifications';
+import {memoryNotifications} from '../local/memoryNotifications';
 
-export const browserNotifications = {} as NotificationsPort;
+// A page cannot wake itself, so the preview works alerts out and never shows them.
+export const browserNotifications = memoryNotifications();

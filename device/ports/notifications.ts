@@ -1,1 +1,22 @@
-export interface NotificationsPort {}
+export interface TimedNotification {
+  id: string;
+  fireAt: number;
+  title: string;
+  body: string;
+}
+
+export interface NotificationsPort {
+  /** How many the phone can hold at once. */
+  capacity: number;
+  /** Settles once the first screen has had time to appear. */
+  afterStartUp(): Promise<void>;
+  /** Asks the user only where permission is missing. */
+  ensurePermission(): Promise<boolean>;
+  pendingIds(): Promise<string[]>;
+  cancel(ids: string[]): Promise<void>;
+  /** Each replaces a pending one with its id. `channelName` is what Android's settings call them. */
+  schedule(
+    notifications: TimedNotification[],
+    channelName: string,
+  ): Promise<void>;
+}

@@ -1,3 +1,13 @@
-import type {NetworkPort} from '../../device/ports/network';
+import {observable} from '../../device/local/observable';
 
-export const fakeNetwork = (): NetworkPort => ({});
+export const fakeNetwork = () => {
+  const online = observable(true);
+  return {
+    setOnline: online.set,
+    isOnline: async () => online.get(),
+    watch: (listener: (online: boolean) => void) => {
+      listener(online.get());
+      return online.subscribe(listener);
+    },
+  };
+};

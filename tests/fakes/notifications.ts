@@ -1,3 +1,22 @@
-import type {NotificationsPort} from '../../device/ports/notifications';
+import {memoryNotifications} from '../../device/local/memoryNotifications';
+import type {TimedNotification} from '../../device/ports/notifications';
 
-export const fakeNotifications = (): NotificationsPort => ({});
+/** Throws past its capacity, as Android does. */
+export const fakeNotifications = () => {
+  const pending = new Map<string, TimedNotification>();
+  const memory = memoryNotifications(pending);
+  const notifications = {
+    ...memory,
+    allowed: true,
+    /** Soonest first. */
+    scheduled: () => [...pending.values()].sort((a, b) => a.fireAt - b.fireAt),
+    ensurePermission: async (): Promise<boolean> => notifications.allowed,
+    schedule: async (list: TimedNotification[], channelName: string) => {
+      await memory.schedule(list, channelName);
+      if (pending.size > memory.capacity) {
+        throw new Error('Too many notifications are pending');
+      }
+    },
+  };
+  return notifications;
+};

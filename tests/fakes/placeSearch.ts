@@ -1,3 +1,14 @@
 import type {PlaceSearch} from '../../device/ports/placeSearch';
 
-export const fakePlaceSearch = (): PlaceSearch => ({});
+/** Finds the same place whatever is asked. */
+export const fakePlaceSearch = (): PlaceSearch => ({
+  search: async () => [
+    {
+      name: 'Cape Town',
+      region: 'Western Cape, South Africa',
+      lat: -33.92,
+      lon: 18.435,
+      tzId: 'Africa/Johannesburg',
+    },
+  ],
+});

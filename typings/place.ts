@@ -1,0 +1,37 @@
+/** Degrees, north and east positive. */
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export interface Place extends Coordinates {
+  /** Empty for a bare pin or GPS fix. */
+  name: string;
+  /** An IANA time zone. */
+  tzId: string;
+}
+
+export interface FoundPlace extends Place {
+  /** Province and country. Absent for typed coordinates. */
+  region?: string;
+}
+
+export interface SavedLocation extends Place {
+  id: string;
+  alertsOn: boolean;
+}
+
+export type AlertKind = 'golden_am' | 'golden_pm' | 'blue_am' | 'blue_pm';
+
+export interface ScheduledAlert {
+  id: string;
+  locationId: string;
+  kind: AlertKind;
+  /** Milliseconds since 1970. */
+  fireAt: number;
+}
+
+/** What a north-up Web Mercator map shows: its centre, and a world 256 × 2^zoom points wide. */
+export interface Viewport extends Coordinates {
+  zoom: number;
+}
