@@ -1,14 +1,7 @@
-// Autolinking qualifies only a library's first package class, and this one has three.
-const UI_LIB_PACKAGES = [
-  'new DynamicFontPackage()',
-  'new com.wix.reactnativeuilib.highlighterview.HighlighterViewPackage()',
-  'new com.wix.reactnativeuilib.keyboardinput.KeyboardInputPackage(getApplication())',
-];
-
 module.exports = {
   dependencies: {
-    'uilib-native': {
-      platforms: {android: {packageInstance: UI_LIB_PACKAGES.join(', ')}},
-    },
+    // ui-lib's Drawer and Switch need only its JavaScript. The native half is
+    // written for the old renderer, and autolinks into code that cannot compile.
+    'uilib-native': {platforms: {android: null, ios: null}},
   },
 };
