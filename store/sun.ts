@@ -73,6 +73,13 @@ export const locate =
     }
   };
 
+/** After a refusal only the user may ask again: a prompt itself sends the app behind and back. */
+export const refreshFix = (): Thunk<void, WithSun> => (dispatch, getState) => {
+  if (['unasked', 'found'].includes(getState().sun.gps)) {
+    dispatch(locate());
+  }
+};
+
 /** The place that the Sun tab plans for. */
 export const selectSunPlace = ({sun}: WithSun): Place | null =>
   (sun.followsGps && sun.fix) || sun.chosen;

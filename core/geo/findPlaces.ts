@@ -1,6 +1,7 @@
 import type {FoundPlace} from '../../typings/place';
 
 const MOST_RESULTS = 20;
+const MOST_ZONES = 6;
 const LONGEST_QUERY = 100;
 
 /** Letters that Unicode does not split into a base and an accent. */
@@ -36,7 +37,7 @@ export const foldName = (name: string): string =>
 export const shortenWords = (folded: string): string =>
   folded.replace(/\b(saint|fort|mount)(?= )/g, word => SHORT_WORDS[word]);
 
-export interface Searchable {
+interface Searchable {
   /** The folded name, with short words. */
   key: string;
   /** Other folded words that describe the place, such as its country. */
@@ -67,4 +68,25 @@ export const findPlaces = <Entry extends FoundPlace & Searchable>(
   return [0, 1, 2, 3]
     .flatMap(tier => matches.filter(entry => rank(entry) === tier))
     .slice(0, MOST_RESULTS);
+};
+
+/** The zones of the towns that match, then the zones whose own names do. */
+export const findZones = (
+  entries: readonly (FoundPlace & Searchable)[],
+  query: string,
+): {tzId: string; town?: string}[] => {
+  const wanted = foldName(query);
+  const byTown = findPlaces(entries, query).map(({tzId, name, region}) => ({
+    tzId,
+    town: `${name}, ${region}`,
+  }));
+  const byName = ['UTC', ...new Set(entries.map(({tzId}) => tzId))]
+    .filter(tzId => wanted && ` ${foldName(tzId)}`.includes(` ${wanted}`))
+    .map(tzId => ({tzId}));
+  return [...byTown, ...byName]
+    .filter(
+      ({tzId}, index, all) =>
+        all.findIndex(other => other.tzId === tzId) === index,
+    )
+    .slice(0, MOST_ZONES);
 };

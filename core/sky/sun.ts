@@ -5,10 +5,11 @@ import {findCrossings, solve} from './crossings';
 import {trackOf, type Track} from './track';
 
 /** The upper limb on the horizon, with standard refraction. */
-export const SUNRISE_ELEVATION = -0.833;
+const SUNRISE_ELEVATION = -0.833;
 
 /** Each kind of light, between two unrefracted elevations of the sun's centre. */
 export const LIGHT_BANDS = {
+  day: [6, Infinity],
   golden: [-4, 6],
   blue: [-6, -4],
   civil: [-6, SUNRISE_ELEVATION],
@@ -20,7 +21,7 @@ export type Light = keyof typeof LIGHT_BANDS;
 
 const LEVELS = Object.values(LIGHT_BANDS)
   .flat()
-  .filter((level, index, all) => all.indexOf(level) === index);
+  .filter((level, index, all) => level < 90 && all.indexOf(level) === index);
 
 /** Events are lists, since a day can have none or two of a kind. */
 export interface BodyDay {
@@ -92,3 +93,14 @@ export const lightSpells = (
 /** A shadow's length over the height of what casts it. Null while the sun is down. */
 export const shadowRatio = (elevation: number): number | null =>
   elevation > 0 ? 1 / Math.tan(elevation * RADIANS) : null;
+
+/** By the day's own rises and sets, so that it never disagrees with them. */
+export const isUpAt = (
+  {risesAndSets, allDay}: BodyDay,
+  instant: number,
+): boolean => {
+  const next = risesAndSets.find(({at}) => at > instant);
+  return next
+    ? !next.rising
+    : risesAndSets[risesAndSets.length - 1]?.rising ?? allDay === 'up';
+};

@@ -1,9 +1,11 @@
 import type {Span} from '../../typings/sky';
-import {LIGHT_BANDS, lightSpells, type Light, type SunDay} from './sun';
+import {lightSpells, type SunDay} from './sun';
+
+const LISTED = ['golden', 'blue', 'civil', 'nautical', 'astronomical'] as const;
 
 export type TimelineEntry =
   | {kind: 'sunrise' | 'sunset' | 'noon'; start: number; end?: undefined}
-  | ({kind: Light} & Span);
+  | ({kind: (typeof LISTED)[number]} & Span);
 
 /** The day's events and spells of light, in the order that they begin. */
 export const timelineOf = (sun: SunDay, span: Span): TimelineEntry[] => {
@@ -13,7 +15,7 @@ export const timelineOf = (sun: SunDay, span: Span): TimelineEntry[] => {
       start: at,
     })),
     ...sun.noons.map(start => ({kind: 'noon' as const, start})),
-    ...(Object.keys(LIGHT_BANDS) as Light[]).flatMap(kind =>
+    ...LISTED.flatMap(kind =>
       lightSpells(sun, kind, span).map(spell => ({kind, ...spell})),
     ),
   ];

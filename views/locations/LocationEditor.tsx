@@ -1,3 +1,85 @@
-import {Page} from '../../components/Page';
+import {nanoid} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {object} from 'yup';
+import {TextField, ToggleField} from '../../components/forms/FormFields';
+import {FormPage} from '../../components/forms/FormPage';
+import {commonText} from '../../components/messages';
+import {CoordinateField} from '../../components/sky/CoordinateField';
+import {
+  placeSchemas,
+  placeValues,
+  readPlace,
+} from '../../components/sky/placeForm';
+import {ZoneField} from '../../components/sky/ZoneField';
+import {LIMITS} from '../../core/limits';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useSend, useStored} from '../../helpers/state';
+import {textSchema} from '../../helpers/typing';
+import {locationSaved} from '../../store/locations';
+import {noticeShown} from '../../store/notice';
+import type {ScreenProps} from '../../typings/screens';
+import {text} from './messages';
+import {useDeleteLocation} from './useDeleteLocation';
 
-export const LocationEditor = () => <Page title="LocationEditor">{null}</Page>;
+export const LocationEditor = ({
+  locationId,
+  name = '',
+  lat,
+  lon,
+  tzId,
+}: ScreenProps['LocationEditor']) => {
+  const send = useSend();
+  const {open} = useNavigator();
+  const {isPro} = useProGate();
+  const remove = useDeleteLocation();
+  const items = useStored(state => state.locations.items);
+  const saved = items.find(({id}) => id === locationId);
+  const offered =
+    lat !== undefined && lon !== undefined && tzId ? {lat, lon, tzId} : null;
+  const [initial] = useState(() => ({
+    ...placeValues(saved ?? offered),
+    name: saved?.name ?? name,
+    alertsOn: saved?.alertsOn ?? false,
+  }));
+
+  const save = (values: typeof initial): boolean => {
+    const place = readPlace(values);
+    if (!isPro) {
+      open('Paywall', {feature: 'locations'});
+    } else if (!saved && items.length >= LIMITS.locations) {
+      const max = LIMITS.locations;
+      send(noticeShown({text: commonText('limit.reached', {max})}));
+    } else if (place) {
+      const location = {
+        ...place,
+        id: locationId ?? nanoid(),
+        name: values.name.trim(),
+        alertsOn: values.alertsOn,
+      };
+      send(locationSaved(location));
+      send(noticeShown({text: text('notice.saved', {name: location.name})}));
+      return true;
+    }
+    return false;
+  };
+
+  return (
+    <FormPage
+      title={text(locationId ? 'editor.edit' : 'editor.add')}
+      initialValues={initial}
+      schema={object({...placeSchemas(), name: textSchema(LIMITS.nameLength)})}
+      onSave={save}
+      onDelete={saved && (() => remove(saved.id))}>
+      <TextField name="name" label={text('field.name')} />
+      <ToggleField
+        name="alertsOn"
+        label={text('alerts.toggle')}
+        hint={text('alerts.hint')}
+      />
+      <CoordinateField axis="lat" />
+      <CoordinateField axis="lon" />
+      <ZoneField />
+    </FormPage>
+  );
+};

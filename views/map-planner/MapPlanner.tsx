@@ -1,3 +1,97 @@
+import {useCallback, useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Banner} from '../../components/Banner';
+import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {AlertTrouble} from '../../components/sky/AlertTrouble';
+import {PlaceRow} from '../../components/sky/PlaceRow';
+import {usePlannedDay} from '../../components/sky/usePlannedDay';
+import {useScrub} from '../../components/sky/useScrub';
+import {placeAt} from '../../data/places/places';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useSend, useStored} from '../../helpers/state';
+import {placeChosen, selectSunPlace} from '../../store/sun';
+import type {Coordinates, Place} from '../../typings/place';
+import {DirectionPanel} from './DirectionPanel';
+import {directionsAt} from './directions';
+import {text} from './messages';
+import {PinMap} from './PinMap';
+import {PlaceFinder} from './PlaceFinder';
+import {useOnline} from './useOnline';
 
-export const MapPlanner = () => <Page title="MapPlanner">{null}</Page>;
+/** Where the pin starts when the app knows no place. */
+const GREENWICH: Place = {
+  name: 'Greenwich',
+  lat: 51.4779,
+  lon: -0.0015,
+  tzId: 'Europe/London',
+};
+
+const sheet = StyleSheet.create({
+  fill: {flex: 1},
+  beside: {flex: 1, flexDirection: 'row'},
+  side: {width: '42%', flexGrow: 0},
+  below: {maxHeight: '55%', flexGrow: 0},
+  save: {marginRight: 8},
+});
+
+export const MapPlanner = () => {
+  const send = useSend();
+  const {open} = useNavigator();
+  const {withPro} = useProGate();
+  const {width, height} = useWindowDimensions();
+  const [tilesLoaded, setTilesLoaded] = useState(true);
+  const offline = !useOnline() || !tilesLoaded;
+
+  const place = useStored(selectSunPlace) ?? GREENWICH;
+  const planned = usePlannedDay(place);
+  const scrub = useScrub(planned);
+  const directions = directionsAt(planned, scrub.at);
+  const movePin = useCallback(
+    (where: Coordinates) => send(placeChosen(placeAt(where))),
+    [send],
+  );
+
+  const wide = width > height;
+  return (
+    <Page title={text('bar.title')} body="fixed">
+      {offline && <Banner text={text('banner.offline')} />}
+      <PlaceFinder
+        offline={offline}
+        onFound={found => send(placeChosen(found))}>
+        <View style={wide ? sheet.beside : sheet.fill}>
+          <PinMap
+            pin={place}
+            directions={directions}
+            onPin={movePin}
+            onTiles={setTilesLoaded}
+          />
+          <ScrollView style={wide ? sheet.side : sheet.below}>
+            <AlertTrouble />
+            <PlaceRow
+              place={place}
+              day={planned.day}
+              controls={
+                <ActionButton
+                  title={commonText('action.save')}
+                  look="main"
+                  onPress={() =>
+                    withPro('locations', () => open('LocationEditor', place))
+                  }
+                  style={sheet.save}
+                />
+              }
+            />
+            <DirectionPanel
+              planned={planned}
+              scrub={scrub}
+              directions={directions}
+            />
+          </ScrollView>
+        </View>
+      </PlaceFinder>
+    </Page>
+  );
+};

@@ -1,7 +1,7 @@
 import {RADIANS} from '../../../core/geo/angles';
 import type {Body} from '../../../core/sky/ephemeris';
 import {moonDay, moonPhase} from '../../../core/sky/moon';
-import {refraction} from '../../../core/sky/refraction';
+import {apparent} from '../../../core/sky/refraction';
 import {sunDay} from '../../../core/sky/sun';
 import {trackOf} from '../../../core/sky/track';
 import {clockTime, DAY_MS, dayOn} from '../../../core/time/zone';
@@ -126,12 +126,11 @@ const comparePosition = (row: Row): Comparison => {
   // Off the track's samples, so that the interpolation is checked too.
   const day = dayFrom(at - 0.13 * DAY_MS);
   const ours = trackOf(row.body as Body, whereOf(row), day).positionAt(at);
-  const lift = row.refracted === '1' ? refraction(ours.elevation) : 0;
   return {
-    error: separation(
-      {azimuth: ours.azimuth, elevation: ours.elevation + lift},
-      {azimuth: Number(row.azimuth), elevation: Number(row.elevation)},
-    ),
+    error: separation(row.refracted === '1' ? apparent(ours) : ours, {
+      azimuth: Number(row.azimuth),
+      elevation: Number(row.elevation),
+    }),
     tolerance: 0.02,
     line: describe(row),
   };

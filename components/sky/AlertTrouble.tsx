@@ -1,0 +1,23 @@
+import {useDevice} from '../../helpers/device';
+import {useStored} from '../../helpers/state';
+import {Banner} from '../Banner';
+import {commonText} from '../messages';
+import {skyText} from './messages';
+
+/** Says why alerts that the user asked for will not come. */
+export const AlertTrouble = () => {
+  const {system} = useDevice();
+  const trouble = useStored(state => state.locations.alertTrouble);
+  const settings = {
+    title: commonText('action.openSettings'),
+    onPress: () => system.openSettings(),
+  };
+  return (
+    trouble && (
+      <Banner
+        text={skyText(`alerts.${trouble}`)}
+        action={trouble === 'refused' ? settings : undefined}
+      />
+    )
+  );
+};

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {clockTime} from '../../core/time/zone';
+import {FIXED, GUTTER, TOUCH_SIZE} from '../../helpers/colours';
+import {Touchable} from '../Touchable';
+import {skyText} from './messages';
+import type {PlannedDay} from './usePlannedDay';
+import type {Scrub} from './useScrub';
+
+interface ScrubClockProps {
+  planned: PlannedDay;
+  scrub: Scrub;
+  /** Shown at the far end of the line. */
+  children: ReactNode;
+}
+
+const sheet = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: GUTTER,
+  },
+  time: {
+    color: FIXED.onBar,
+    fontSize: 28,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  now: {color: FIXED.amber, fontSize: 16, fontWeight: '600'},
+  end: {flex: 1, alignItems: 'flex-end'},
+});
+
+/** The scrubbed time, and the way back to the present. */
+export const ScrubClock = ({planned, scrub, children}: ScrubClockProps) => (
+  <View style={sheet.line}>
+    <Text maxFontSizeMultiplier={1.4} style={sheet.time}>
+      {clockTime(scrub.at, planned.tzId)}
+    </Text>
+    {scrub.held && planned.day.date === planned.today.date && (
+      <Touchable onPress={() => scrub.moveTo(null)}>
+        <Text style={sheet.now}>{skyText('scrubber.now')}</Text>
+      </Touchable>
+    )}
+    <View style={sheet.end}>{children}</View>
+  </View>
+);

@@ -1,0 +1,35 @@
+import {defineTexts} from '../../helpers/texts';
+
+export const skyText = defineTexts('sky', {
+  'field.lat': 'Latitude',
+  'field.lon': 'Longitude',
+  'hint.lat': 'North is positive: 51.5, −33.92 or 33°55′S',
+  'hint.lon': 'East is positive: 18.42, −118.24 or 118°14′W',
+  'hint.read': 'Read as {value}°',
+  'problem.empty': 'Enter a number of degrees.',
+  'problem.unreadable':
+    'This cannot be read as degrees. Try −33.92 or 33°55′S.',
+  'problem.ambiguous':
+    'This can be read in more than one way. Put a semicolon between the latitude and the longitude.',
+  'problem.wrongAxis': 'A latitude is N or S, and a longitude is E or W.',
+  'problem.latRange': 'A latitude is from −90 to 90.',
+  'problem.lonRange': 'A longitude is from −180 to 180.',
+  'zone.label': 'Time zone',
+  'zone.waiting': 'Set from the coordinates',
+  'zone.hint': 'Near a border, check that this is the local clock.',
+  'zone.change': 'Change time zone',
+  'zone.keep': 'Keep this time zone',
+  'zone.search': 'A town or zone on the same clock',
+  'zone.none': 'Nothing found. Try the nearest large town.',
+  'zone.name': '{zone} ({offset})',
+  'zone.changing': '{before}, then {after}',
+  'place.gps': 'Your position',
+  'place.detail': '{coordinates} · {zone}',
+  'scrubber.label': 'Time of day',
+  'scrubber.now': 'Now',
+  'alerts.refused':
+    'Notifications are off for this app, so alerts were turned off. Allow them in settings, then turn alerts on again.',
+  'alerts.failed':
+    'Alerts could not be scheduled. Turn one off and on to try again.',
+  degrees: '{value}°',
+});

@@ -1,0 +1,45 @@
+import {useEffect, useMemo, useReducer} from 'react';
+import {skyDay, type SkyDay} from '../../core/sky/skyDay';
+import {dayOn, localDate, MINUTE_MS} from '../../core/time/zone';
+import {useDevice} from '../../helpers/device';
+import {useOnShow} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useStored} from '../../helpers/state';
+import type {Place} from '../../typings/place';
+import type {LocalDay} from '../../typings/sky';
+
+export interface PlannedDay {
+  tzId: string;
+  day: LocalDay;
+  /** At the place, which need not be the phone's today. */
+  today: LocalDay;
+  /** To the minute. */
+  now: number;
+  sky: SkyDay;
+}
+
+const useMinute = (): number => {
+  const {clock} = useDevice();
+  const showing = useOnShow();
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (showing) {
+      const timer = setTimeout(tick, MINUTE_MS - (clock.now() % MINUTE_MS));
+      return () => clearTimeout(timer);
+    }
+  }, [clock, showing, ticks]);
+  return Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
+};
+
+/** The chosen date's sky at a place. A free user's date is always today. */
+export const usePlannedDay = ({lat, lon, tzId}: Place): PlannedDay => {
+  const {isPro} = useProGate();
+  const chosen = useStored(state => state.sun.date);
+  const now = useMinute();
+  const todaysDate = useMemo(() => localDate(now, tzId), [now, tzId]);
+  const date = (isPro && chosen) || todaysDate;
+  const today = useMemo(() => dayOn(todaysDate, tzId), [todaysDate, tzId]);
+  const day = useMemo(() => dayOn(date, tzId), [date, tzId]);
+  const sky = useMemo(() => skyDay({lat, lon}, day), [lat, lon, day]);
+  return {tzId, day, today, now, sky};
+};

@@ -1,0 +1,53 @@
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Copy} from '../../components/Copy';
+import {AlertTrouble} from '../../components/sky/AlertTrouble';
+import {dateName} from '../../components/sky/wording';
+import {clockTime, localDate, offsetName} from '../../core/time/zone';
+import {GUTTER} from '../../helpers/colours';
+import {useNavigator} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+import {useStored} from '../../helpers/state';
+import type {AlertSummary} from '../../store/locations';
+import {text} from './messages';
+
+const sheet = StyleSheet.create({
+  reach: {paddingHorizontal: GUTTER, paddingVertical: 10},
+});
+
+const reachText = ({count, reach, full}: AlertSummary, tzId: string) =>
+  text(full ? 'alerts.full' : 'alerts.reach', {
+    count,
+    date: dateName(localDate(reach, tzId)),
+    time: clockTime(reach, tzId),
+    offset: offsetName(reach, tzId),
+  });
+
+/** How far the alerts reach, or why there are none. */
+export const AlertStatus = () => {
+  const {open} = useNavigator();
+  const {isPro} = useProGate();
+  const {items, scheduled} = useStored(state => state.locations);
+  const first = items.find(({alertsOn}) => alertsOn);
+  if (!isPro) {
+    return (
+      <Banner
+        text={text('alerts.lapsed')}
+        action={{
+          title: text('action.renew'),
+          onPress: () => open('Paywall', {feature: 'locations'}),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <AlertTrouble />
+      {scheduled && first && (
+        <Copy look="caption" style={sheet.reach}>
+          {reachText(scheduled, first.tzId)}
+        </Copy>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GlyphButton} from '../../components/GlyphButton';
+import {toCoordinates, toPoint, ZOOM_RANGE} from '../../core/geo/mercator';
+import {FIXED} from '../../helpers/colours';
+import {useDevice} from '../../helpers/device';
+import {useMeasure} from '../../helpers/measure';
+import type {Coordinates, Viewport} from '../../typings/place';
+import type {Direction} from './directions';
+import {text} from './messages';
+import {PinOverlay} from './PinOverlay';
+import {PlainGround} from './PlainGround';
+
+interface PinMapProps {
+  pin: Coordinates;
+  directions: Direction[];
+  onPin: (where: Coordinates) => void;
+  onTiles: (loaded: boolean) => void;
+}
+
+const FIRST_ZOOM = 14;
+
+const sheet = StyleSheet.create({
+  map: {flex: 1, overflow: 'hidden', backgroundColor: FIXED.plate},
+  buttons: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    backgroundColor: FIXED.scrim,
+  },
+});
+
+export const PinMap = ({pin, directions, onPin, onTiles}: PinMapProps) => {
+  const Ground = useDevice().map.tiles() ?? PlainGround;
+  const [size, onLayout] = useMeasure();
+  const [goal, setGoal] = useState<Viewport>({...pin, zoom: FIRST_ZOOM});
+  const [view, setView] = useState(goal);
+  const [placedByHand, setPlacedByHand] = useState<Coordinates | null>(null);
+
+  const goTo = (change: Partial<Viewport>) => {
+    const next = {...view, ...change};
+    setGoal(next);
+    setView(next);
+  };
+  const centre = () => goTo({lat: pin.lat, lon: pin.lon});
+  const zoomBy = (steps: number) =>
+    goTo({
+      zoom: Math.max(
+        ZOOM_RANGE.min,
+        Math.min(ZOOM_RANGE.max, view.zoom + steps),
+      ),
+    });
+  const place = (where: Coordinates) => {
+    setPlacedByHand(where);
+    onPin(where);
+  };
+
+  // The map follows a pin that a search, the editor or GPS has moved, and no other.
+  const [followed, setFollowed] = useState(pin);
+  if (pin.lat !== followed.lat || pin.lon !== followed.lon) {
+    setFollowed(pin);
+    if (pin.lat !== placedByHand?.lat || pin.lon !== placedByHand.lon) {
+      centre();
+    }
+  }
+
+  return (
+    <View testID="map" onLayout={onLayout} style={sheet.map}>
+      {size && (
+        <>
+          <Ground
+            {...size}
+            goal={goal}
+            onMove={setView}
+            onPress={place}
+            onTiles={onTiles}
+          />
+          <PinOverlay
+            size={size}
+            at={toPoint(pin, view, size)}
+            directions={directions}
+            onDrop={point => place(toCoordinates(point, view, size))}
+          />
+        </>
+      )}
+      <View style={sheet.buttons}>
+        {(
+          [
+            ['add', 'zoomIn', () => zoomBy(1)],
+            ['remove', 'zoomOut', () => zoomBy(-1)],
+            ['locate-outline', 'centre', centre],
+          ] as const
+        ).map(([glyph, name, onPress]) => (
+          <GlyphButton
+            key={name}
+            glyph={glyph}
+            label={text(`map.${name}`)}
+            colour={FIXED.onBar}
+            onPress={onPress}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};

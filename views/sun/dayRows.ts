@@ -1,0 +1,66 @@
+import type {FigureRow} from '../../components/FigureTable';
+import {eventTime} from '../../components/sky/wording';
+import type {SkyDay} from '../../core/sky/skyDay';
+import {timelineOf, type TimelineEntry} from '../../core/sky/timeline';
+import type {Span} from '../../typings/sky';
+import {text} from './messages';
+
+const row = (label: string, value: string): FigureRow => ({
+  label,
+  values: [value],
+});
+
+const whenText = ({start, end}: TimelineEntry, day: Span, tzId: string) => {
+  if (end === undefined) {
+    return eventTime(start, day, tzId);
+  }
+  const times = {
+    start: eventTime(start, day, tzId),
+    end: eventTime(end, day, tzId),
+  };
+  const runsOn = end === day.end;
+  return start === day.start
+    ? text(runsOn ? 'spell.allDay' : 'spell.until', times)
+    : text(runsOn ? 'spell.from' : 'spell.between', times);
+};
+
+export const timelineRows = (
+  {sun}: SkyDay,
+  day: Span,
+  tzId: string,
+): FigureRow[] => {
+  const entries = timelineOf(sun, day);
+  const rows = entries.map(entry =>
+    row(text(`event.${entry.kind}`), whenText(entry, day, tzId)),
+  );
+  if (sun.allDay) {
+    return [row(text('event.neither'), text(`sun.${sun.allDay}`)), ...rows];
+  }
+  const absent = (['sunrise', 'sunset'] as const)
+    .filter(kind => !entries.some(entry => entry.kind === kind))
+    .map(kind => row(text(`event.${kind}`), text('event.none')));
+  return [...rows, ...absent];
+};
+
+export const moonRows = (
+  {moon, phase}: SkyDay,
+  day: Span,
+  tzId: string,
+): FigureRow[] => {
+  const times = (wanted: boolean) =>
+    moon.risesAndSets
+      .filter(({rising}) => rising === wanted)
+      .map(({at}) => eventTime(at, day, tzId))
+      .join(', ') || text('event.none');
+  const percent = Math.round(phase.fraction * 100);
+  return [
+    row(text('moon.phase'), text(`phase.${phase.name}`)),
+    row(text('moon.lit'), text('moon.percent', {percent})),
+    ...(moon.allDay
+      ? [row(text('moon.neither'), text(`moon.${moon.allDay}`))]
+      : [
+          row(text('moon.rise'), times(true)),
+          row(text('moon.set'), times(false)),
+        ]),
+  ];
+};
