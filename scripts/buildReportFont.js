@@ -5,7 +5,7 @@ const {mkdtempSync, readFileSync, writeFileSync} = require('node:fs');
 const {tmpdir} = require('node:os');
 const path = require('node:path');
 
-const LATIN = '20-7E,A0-24F,259,2BB-2BC,300-30C,323,1E00-1EFF';
+const LATIN = '20-7E,A0-24F,259,2B9-2BC,300-30C,323,1E00-1EFF';
 const GREEK = '370-3CE';
 const CYRILLIC = '400-52F';
 const PUNCTUATION = '2010-2027,2030-2044';

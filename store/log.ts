@@ -1,13 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {
-  array,
-  boolean,
-  enums,
-  nullable,
-  number,
-  string,
-  type,
-} from 'superstruct';
+import {array, define, type} from 'superstruct';
 import {TIMECODE_RATES} from '../core/timecode/rates';
 import type {Take} from '../typings/log';
 import {listReducers} from './listReducers';
@@ -16,26 +8,34 @@ import {listReducers} from './listReducers';
 const initialState: {items: Take[]} = {items: []};
 const list = listReducers<Take>();
 
-export const logShape = type({
-  items: array(
-    type({
-      id: string(),
-      scene: string(),
-      take: number(),
-      roll: string(),
-      cameraLabel: string(),
-      focalMm: nullable(number()),
-      squeeze: number(),
-      fps: number(),
-      timecodeRate: enums(TIMECODE_RATES.map(({id}) => id)),
-      tcIn: string(),
-      tcOut: string(),
-      note: string(),
-      circled: boolean(),
-      loggedOn: string(),
-    }),
-  ),
-});
+type Check = (value: unknown) => boolean;
+
+const isText: Check = value => typeof value === 'string';
+
+const CHECKS: Record<keyof Take, Check> = {
+  id: isText,
+  scene: isText,
+  take: Number.isFinite,
+  roll: isText,
+  cameraLabel: isText,
+  focalMm: value => value === null || Number.isFinite(value),
+  squeeze: Number.isFinite,
+  fps: Number.isFinite,
+  timecodeRate: value => TIMECODE_RATES.some(({id}) => id === value),
+  tcIn: isText,
+  tcOut: isText,
+  note: isText,
+  circled: value => typeof value === 'boolean',
+  loggedOn: isText,
+};
+const FIELDS = Object.keys(CHECKS) as (keyof Take)[];
+
+// The log is read at launch, and a struct for each field would hold that up by seconds.
+const storedTake = define<Take>('take', value =>
+  FIELDS.every(field => CHECKS[field]((value as Take | null)?.[field])),
+);
+
+export const logShape = type({items: array(storedTake)});
 
 export const logSlice = createSlice({
   name: 'log',

@@ -64,7 +64,7 @@ export const layOutTable = (table: Table, typeface: Typeface) => {
     ];
   };
 
-  const title = linesOf(table.title, width, TITLE_SIZE);
+  const title = linesOf(table.title.replace(/\s/g, ' '), width, TITLE_SIZE);
   const titleEnd = MARGIN + title.length * TITLE_LINE;
   const headings = wrap({cells: table.columns.map(({heading}) => heading)});
   const headingsTop = titleEnd + 2 * LINE_HEIGHT - ROW_PADDING;

@@ -51,15 +51,14 @@ export const typefaceOf = (font: PDFFont): Typeface => {
     printable: text =>
       PLAIN.test(text)
         ? text
-        : [
-            ...text
+        : Array.from(
+            text
               .normalize('NFC')
               .replace(LINE_BREAKS, '\n')
               .replace(SPACES, ' ')
               .replace(SHAPELESS, ''),
-          ]
-            .map(orStandIn)
-            .join(''),
+            orStandIn,
+          ).join(''),
     widthOf: text => {
       let width = 0;
       for (let at = 0; at < text.length; at++) {

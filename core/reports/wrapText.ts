@@ -26,7 +26,7 @@ export const wrapText = (
       if (wordWidth <= width) {
         add(word, wordWidth, ' ');
       } else {
-        [...word].forEach((letter, index) =>
+        Array.from(word).forEach((letter, index) =>
           add(letter, measure(letter), index ? '' : ' '),
         );
       }

@@ -47,7 +47,7 @@ export const writePdf = async (
     await progress((DRAWING_SHARE * rowsDone) / (table.rows.length || 1));
   }
 
-  const missing = [...typeface.missing];
+  const missing = Array.from(typeface.missing);
   pages.forEach((page, index) => {
     const footer = layout.drawFooter(
       missing.length ? missingNote : '',

@@ -1,3 +1,75 @@
+import {useState} from 'react';
+import {ExportBar} from '../../components/ExportBar';
+import {ExportStatus} from '../../components/ExportStatus';
+import type {GlyphButtonProps} from '../../components/GlyphButton';
+import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {useLimit} from '../../components/useLimit';
+import {LIMITS} from '../../core/limits';
+import {useConfirm} from '../../helpers/confirm';
+import {exportText} from '../../helpers/export.messages';
+import {useExporter} from '../../helpers/exporter';
+import {useNavigator} from '../../helpers/navigation';
+import {useSend, useStored} from '../../helpers/state';
+import {logCleared} from '../../store/log';
+import {csvReport, pdfReport} from './cameraReport';
+import {text} from './messages';
+import {PageTabs, type LogPage} from './PageTabs';
+import {ShotLog} from './ShotLog';
+import {SlatePage} from './SlatePage';
 
-export const Log = () => <Page title="Log">{null}</Page>;
+export const Log = () => {
+  const send = useSend();
+  const confirm = useConfirm();
+  const exporter = useExporter();
+  const {open} = useNavigator();
+  const takes = useStored(state => state.log.items);
+  const ifRoom = useLimit(takes.length, LIMITS.takes);
+  const [page, setPage] = useState<LogPage>('slate');
+  const listing = page === 'takes' && takes.length > 0;
+
+  const addTake = () => ifRoom(() => open('TakeEditor', {}));
+  const edit: GlyphButtonProps = {
+    glyph: 'create-outline',
+    label: text('bar.editSlate'),
+    onPress: () => open('SlateEditor', {}),
+  };
+  const add: GlyphButtonProps = {
+    glyph: 'add',
+    label: text('bar.addTake'),
+    onPress: addTake,
+  };
+  const clear: GlyphButtonProps = {
+    glyph: 'trash-outline',
+    label: text('action.clear'),
+    onPress: () =>
+      confirm({
+        title: text('clear.title', {count: takes.length}),
+        detail: text('clear.detail'),
+        action: commonText('action.delete'),
+        onConfirm: () => send(logCleared()),
+      }),
+  };
+  const actions = {slate: [edit], takes: listing ? [clear, add] : []};
+
+  return (
+    <Page title={text('bar.title')} body="fixed" actions={actions[page]}>
+      <PageTabs chosen={page} onChoose={setPage} />
+      {page === 'slate' ? (
+        <SlatePage />
+      ) : (
+        <ShotLog takes={takes} onAdd={addTake} />
+      )}
+      <ExportStatus exporter={exporter} />
+      {listing && (
+        <ExportBar
+          exporter={exporter}
+          choices={[
+            {title: exportText('action.pdf'), make: () => pdfReport(takes)},
+            {title: exportText('action.csv'), make: () => csvReport(takes)},
+          ]}
+        />
+      )}
+    </Page>
+  );
+};

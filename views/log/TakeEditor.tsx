@@ -1,3 +1,74 @@
-import {Page} from '../../components/Page';
+import {useState} from 'react';
+import {FieldPair} from '../../components/forms/FieldPair';
+import {TextField, ToggleField} from '../../components/forms/FormFields';
+import {FormPage} from '../../components/forms/FormPage';
+import {useSend, useStored} from '../../helpers/state';
+import {useNumberReader} from '../../helpers/typing';
+import {takeSaved} from '../../store/log';
+import type {ScreenProps} from '../../typings/screens';
+import {CameraFields} from './CameraFields';
+import {deleteTake} from './deleteTake';
+import {text} from './messages';
+import {RateFields} from './RateFields';
+import {SceneFields} from './SceneFields';
+import {readSlate, typeSlate} from './slateForm';
+import {readNotes, takeSchema, type TypedTake} from './takeForm';
+import {NO_NOTES, useSlate} from './useSlate';
 
-export const TakeEditor = () => <Page title="TakeEditor">{null}</Page>;
+const TimecodeField = ({name}: {name: 'tcIn' | 'tcOut'}) => (
+  <TextField
+    name={name}
+    label={text(`field.${name}`)}
+    hint={text('hint.timecode')}
+    keyboardType="decimal-pad"
+    autoCorrect={false}
+    selectTextOnFocus
+  />
+);
+
+export const TakeEditor = ({takeId}: ScreenProps['TakeEditor']) => {
+  const send = useSend();
+  const numbers = useNumberReader();
+  const {upcoming, logTake} = useSlate();
+  const takes = useStored(state => state.log.items);
+  // Kept, so that the form does not change as it closes after a save or a delete.
+  const [take] = useState(() => takes.find(({id}) => id === takeId));
+  const [initialValues] = useState((): TypedTake => {
+    const {tcIn, tcOut, note, circled} = take ?? NO_NOTES;
+    return {
+      ...typeSlate(take ?? upcoming, numbers),
+      tcIn,
+      tcOut,
+      note,
+      circled,
+    };
+  });
+
+  const save = (typed: TypedTake) => {
+    const slate = readSlate(typed, numbers);
+    if (take) {
+      send(takeSaved({...take, ...slate, ...readNotes(typed)}));
+    } else {
+      logTake(slate, readNotes(typed));
+    }
+  };
+
+  return (
+    <FormPage
+      title={text(take ? 'bar.editTake' : 'bar.addTake')}
+      initialValues={initialValues}
+      schema={takeSchema(numbers)}
+      onSave={save}
+      onDelete={take && (() => send(deleteTake(take.id)))}>
+      <SceneFields renumber={!take} />
+      <TextField name="note" label={text('field.note')} multiline />
+      <ToggleField name="circled" label={text('field.circled')} />
+      <FieldPair>
+        <TimecodeField name="tcIn" />
+        <TimecodeField name="tcOut" />
+      </FieldPair>
+      <CameraFields />
+      <RateFields />
+    </FormPage>
+  );
+};

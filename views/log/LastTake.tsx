@@ -1,0 +1,48 @@
+import {ActionButton} from '../../components/ActionButton';
+import {ListRow} from '../../components/lists/ListRow';
+import {rateOf, timecodeAt} from '../../core/log/wallClock';
+import {useDevice} from '../../helpers/device';
+import {useNavigator} from '../../helpers/navigation';
+import {useSend} from '../../helpers/state';
+import {takeSaved} from '../../store/log';
+import type {Take} from '../../typings/log';
+import {CircleButton} from './CircleButton';
+import {text} from './messages';
+import {takeName, timecodeSpan} from './takeWords';
+
+interface LastTakeProps {
+  take: Take;
+  /** For a narrow column. */
+  stacked: boolean;
+}
+
+/** The take just logged, to mark its end, circle it or add a note without leaving the slate. */
+export const LastTake = ({take, stacked}: LastTakeProps) => {
+  const send = useSend();
+  const {clock} = useDevice();
+  const {open} = useNavigator();
+  const markOut = !!take.tcIn && !take.tcOut && (
+    <ActionButton
+      title={text('action.markOut')}
+      onPress={() =>
+        send(takeSaved({...take, tcOut: timecodeAt(clock.now(), rateOf(take))}))
+      }
+    />
+  );
+  return (
+    <>
+      <ListRow
+        title={takeName(take)}
+        detail={timecodeSpan(take)}
+        onPress={() => open('TakeEditor', {takeId: take.id})}
+        controls={
+          <>
+            {!stacked && markOut}
+            <CircleButton take={take} />
+          </>
+        }
+      />
+      {stacked && markOut}
+    </>
+  );
+};

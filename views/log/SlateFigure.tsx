@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {fitFigure} from '../../core/log/fitFigure';
+import {FIXED} from '../../helpers/colours';
+
+interface SlateFigureProps {
+  value: string;
+  colour?: string;
+}
+
+const sheet = StyleSheet.create({
+  room: {flex: 1, minHeight: 18},
+  // Out of the flow, so that the figure's size cannot change the room that it measures.
+  centred: {alignItems: 'center', justifyContent: 'center'},
+  figure: {
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+  },
+});
+
+/** Text as large as its room allows, which is why the phone's text size does not apply. */
+export const SlateFigure = ({
+  value,
+  colour = FIXED.onBar,
+}: SlateFigureProps) => {
+  const [room, setRoom] = useState({width: 0, height: 0});
+  const {fontSize, lineHeight, lines} = fitFigure(value, room);
+  return (
+    <View
+      style={sheet.room}
+      onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
+      <View style={[StyleSheet.absoluteFill, sheet.centred]}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={lines}
+          style={[sheet.figure, {color: colour, fontSize, lineHeight}]}>
+          {value}
+        </Text>
+      </View>
+    </View>
+  );
+};

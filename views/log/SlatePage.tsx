@@ -1,0 +1,63 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {ActionButton} from '../../components/ActionButton';
+import {useLimit} from '../../components/useLimit';
+import {LIMITS} from '../../core/limits';
+import {takeAfter} from '../../core/log/slate';
+import {rateOf, timecodeAt} from '../../core/log/wallClock';
+import {useDevice} from '../../helpers/device';
+import {useStored} from '../../helpers/state';
+import {LastTake} from './LastTake';
+import {text} from './messages';
+import {SlateBoard} from './SlateBoard';
+import {NO_NOTES, useSlate} from './useSlate';
+
+const sheet = StyleSheet.create({
+  page: {flexGrow: 1},
+  across: {flexDirection: 'row'},
+  board: {flex: 1, minHeight: 216},
+  side: {width: 190, justifyContent: 'flex-end'},
+  buttons: {gap: 8, padding: 8},
+  button: {flexGrow: 1, flexBasis: 'auto', minHeight: 52},
+});
+
+export const SlatePage = () => {
+  const {clock, system} = useDevice();
+  const {width, height} = useSafeAreaFrame();
+  const {slate, upcoming, last, write, logTake} = useSlate();
+  const ifRoom = useLimit(
+    useStored(state => state.log.items.length),
+    LIMITS.takes,
+  );
+  const wide = width > height;
+
+  const logNow = () => {
+    const tcIn = timecodeAt(clock.now(), rateOf(upcoming));
+    logTake(upcoming, {...NO_NOTES, tcIn});
+    system.hapticTick();
+  };
+
+  return (
+    <ScrollView contentContainerStyle={[sheet.page, wide && sheet.across]}>
+      <View style={sheet.board}>
+        <SlateBoard slate={slate} wide={wide} />
+      </View>
+      <View style={wide && sheet.side}>
+        {last && <LastTake take={last} stacked={wide} />}
+        <View style={[sheet.buttons, !wide && sheet.across]}>
+          <ActionButton
+            title={text('action.nextTake')}
+            onPress={() => write({...slate, take: takeAfter(slate.take)})}
+            style={sheet.button}
+          />
+          <ActionButton
+            title={text('action.logTake', {take: upcoming.take})}
+            look="main"
+            onPress={() => ifRoom(logNow)}
+            style={sheet.button}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+};

@@ -1,0 +1,81 @@
+import {loggedLensName} from '../../core/log/slate';
+import type {TableColumn} from '../../core/reports/table';
+import {trimDecimals} from '../../core/units/decimals';
+import {
+  csvDocument,
+  pdfDocument,
+  type MakeDocument,
+} from '../../helpers/documents';
+import type {Take} from '../../typings/log';
+import {text} from './messages';
+import {takeCount} from './takeWords';
+
+const CELLS = {
+  loggedOn: take => take.loggedOn,
+  roll: take => take.roll,
+  scene: take => take.scene,
+  take: take => String(take.take),
+  circled: take => text(take.circled ? 'report.yes' : 'report.no'),
+  camera: take => take.cameraLabel,
+  lens: loggedLensName,
+  focal: take => String(take.focalMm ?? ''),
+  squeeze: take => String(take.squeeze),
+  fps: take => trimDecimals(take.fps, 3),
+  timecodeRate: take => take.timecodeRate,
+  tcIn: take => take.tcIn,
+  tcOut: take => take.tcOut,
+  note: take => take.note,
+} satisfies Record<string, (take: Take) => string>;
+
+type Field = keyof typeof CELLS;
+
+// A spreadsheet gets the lens as two numbers.
+const CSV_FIELDS = (Object.keys(CELLS) as Field[]).filter(
+  field => field !== 'lens',
+);
+
+const PDF_COLUMNS: [Field, TableColumn['share'], TableColumn['align']?][] = [
+  ['loggedOn', 58],
+  ['roll', 46],
+  ['scene', 50],
+  ['take', 36, 'centre'],
+  ['camera', 104],
+  ['lens', 74],
+  ['fps', 42],
+  ['tcIn', 66],
+  ['tcOut', 66],
+  ['note', 228],
+];
+const TAKE_COLUMN = PDF_COLUMNS.findIndex(([field]) => field === 'take');
+
+const daysOf = (takes: Take[]): string => {
+  const days = [...new Set(takes.map(({loggedOn}) => loggedOn))].sort();
+  return days.length > 1
+    ? text('report.days', {first: days[0], last: days[days.length - 1]})
+    : days[0];
+};
+
+const fileNameOf = (takes: Take[]): string =>
+  text('report.file', {days: daysOf(takes)});
+
+export const csvReport = (takes: Take[]): MakeDocument =>
+  csvDocument(fileNameOf(takes), () => [
+    CSV_FIELDS.map(field => text(`field.${field}`)),
+    ...takes.map(take => CSV_FIELDS.map(field => CELLS[field](take))),
+  ]);
+
+export const pdfReport = (takes: Take[]): MakeDocument =>
+  pdfDocument(fileNameOf(takes), () => ({
+    title: text('report.title'),
+    subtitle: `${daysOf(takes)} · ${takeCount(takes)}`,
+    orientation: 'landscape',
+    columns: PDF_COLUMNS.map(([field, share, align]) => ({
+      heading: text(`field.${field}`),
+      share,
+      align,
+    })),
+    rows: takes.map(take => ({
+      cells: PDF_COLUMNS.map(([field]) => CELLS[field](take)),
+      ringed: take.circled ? TAKE_COLUMN : undefined,
+    })),
+  }));

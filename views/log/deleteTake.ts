@@ -1,0 +1,10 @@
+import {undoableDelete} from '../../helpers/undoableDelete';
+import {takeRemoved, takeRestored} from '../../store/log';
+import {text} from './messages';
+
+export const deleteTake = undoableDelete({
+  itemsOf: state => state.log.items,
+  removed: takeRemoved,
+  restored: takeRestored,
+  announce: ({scene, take}) => text('take.deleted', {scene, take}),
+});
