@@ -26,9 +26,9 @@ const footageShape = nullable(
 );
 
 const setupShape = type({
+  cameraName: string(),
+  modeLabel: string(),
   rig: type({
-    cameraName: string(),
-    modeLabel: string(),
     sensorWmm: positive(),
     sensorHmm: positive(),
     lenses: array(
@@ -42,8 +42,7 @@ const setupShape = type({
     anamorphic: boolean(),
     squeeze: positive(),
   }),
-  lensId: nullable(string()),
-  focalMm: positive(),
+  choice: type({lensId: nullable(string()), focalMm: positive()}),
   lines: type({
     ratios: array(positive()),
     extractionPct: enums([100, 95, 90, 80]),

@@ -1,7 +1,6 @@
-import type {Gate} from './camera';
 import type {Rect, Size} from './geometry';
 import type {LensChoice, Rig} from './rig';
-import type {AngleTrust, FrameLineSet} from './viewfinder';
+import type {AngleTrust, FrameLineSet, RigOptics} from './viewfinder';
 
 export type Framing =
   /** The picture's edges are the gate's. */
@@ -29,9 +28,9 @@ export interface Capture {
 }
 
 /** The camera, kit and lines that a frame was made with. */
-export interface FrameSetup extends LensChoice {
-  rig: Gate &
-    Pick<Rig, 'cameraName' | 'modeLabel' | 'lenses' | 'anamorphic' | 'squeeze'>;
+export interface FrameSetup extends Pick<Rig, 'cameraName' | 'modeLabel'> {
+  rig: RigOptics;
+  choice: LensChoice;
   lines: Pick<FrameLineSet, 'ratios' | 'extractionPct'>;
   compare: boolean;
 }

@@ -8,9 +8,12 @@ export const captureText = defineTexts('capture', {
   'tag.compare': 'Compare',
   'tag.tooWide': 'Too wide',
   'stamp.angle': '{degrees}° HFOV',
-  'stamp.estimated': '{degrees}° HFOV (phone’s angle estimated)',
-  'stamp.tooWide':
-    'Wider than the phone could show: {width}% of the width, {height}% of the height',
+  'stamp.frame': '{name} frame {degrees}°',
+  'stamp.estimated': 'Framing estimated',
+  'stamp.tooWide': 'Wider than the phone saw',
+  'stamp.share': '{share}% of the {axis} shown',
+  'stamp.unseen': 'Hatching is wider than the phone saw',
+  'stamp.noPhoto': 'No still was taken',
   'save.failed':
     'Not saved. The phone may be full: free some space, then try again.',
   'share.failed':

@@ -7,7 +7,10 @@ const DOWNLOAD_GRACE_MS = 60000;
 const download = (blob: Blob, fileName: string): void => {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
-  link.download = fileName;
+  // Most browsers record WebM, which a player would refuse under another name.
+  link.download = blob.type.includes('webm')
+    ? fileName.replace(/mp4$/, 'webm')
+    : fileName;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
 };

@@ -20,8 +20,7 @@ const artworkUri = ({size, elements}: Artwork, pixels: Size): string => {
       <svg
         {...pixels}
         viewBox={`0 0 ${size.width} ${size.height}`}
-        preserveAspectRatio="none"
-        fontFamily="system-ui, sans-serif">
+        preserveAspectRatio="none">
         {elements}
       </svg>,
     ),

@@ -1,3 +1,105 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useCaptureActions} from '../../components/captures/useCaptureActions';
+import {useShot} from '../../components/captures/useLoaded';
+import {ToolButton} from '../../components/finder/ToolButton';
+import {GlyphButton} from '../../components/GlyphButton';
+import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {DARK, FIXED} from '../../helpers/colours';
+import {useNavigator} from '../../helpers/navigation';
+import {useStored} from '../../helpers/state';
+import type {ScreenProps} from '../../typings/screens';
+import {CaptureDetails} from './CaptureDetails';
+import {CaptureStage} from './CaptureStage';
+import {text} from './messages';
 
-export const CaptureViewer = () => <Page title="CaptureViewer">{null}</Page>;
+const sheet = StyleSheet.create({
+  body: {flex: 1, backgroundColor: FIXED.bar},
+  row: {flexDirection: 'row'},
+  details: {flexGrow: 0, backgroundColor: DARK.page},
+  below: {maxHeight: '42%'},
+  beside: {width: '40%', flexShrink: 0},
+  tools: {alignItems: 'center', justifyContent: 'space-evenly'},
+});
+
+export const CaptureViewer = ({captureId}: ScreenProps['CaptureViewer']) => {
+  const {open, close} = useNavigator();
+  const {share, remove} = useCaptureActions();
+  const {width, height} = useSafeAreaFrame();
+  const captures = useStored(state => state.captures.items);
+  const [shownId, setShownId] = useState(captureId);
+  const [detailsAsked, setDetailsAsked] = useState<boolean>();
+  const shot = useShot(shownId);
+
+  const landscape = width > height;
+  // Upright, the picture leaves room for them; on its side it needs the whole screen.
+  const details = detailsAsked ?? !landscape;
+  const index = captures.findIndex(({id}) => id === shownId);
+  const capture = captures[index];
+  if (!capture) {
+    return <Page title={text('title')}>{null}</Page>;
+  }
+  const step = (by: -1 | 1) => setShownId((captures[index + by] ?? capture).id);
+  const leave = () => {
+    const neighbour = captures[index + 1] ?? captures[index - 1];
+    return neighbour ? setShownId(neighbour.id) : close();
+  };
+
+  return (
+    <Page
+      title={text('title.place', {place: index + 1, count: captures.length})}
+      body="fixed"
+      actions={[
+        {
+          glyph: 'share-outline',
+          label: commonText('action.share'),
+          onPress: () => share([capture]),
+        },
+        {
+          glyph: 'trash-outline',
+          label: commonText('action.delete'),
+          onPress: () => remove([capture], leave),
+        },
+      ]}>
+      <View style={[sheet.body, landscape && sheet.row]}>
+        <CaptureStage capture={capture} shot={shot} onStep={step} />
+        {details && (
+          <ScrollView
+            style={[sheet.details, landscape ? sheet.beside : sheet.below]}>
+            <CaptureDetails capture={capture} shot={shot} />
+          </ScrollView>
+        )}
+        <View style={[sheet.tools, !landscape && sheet.row]}>
+          <GlyphButton
+            glyph="chevron-back"
+            label={text('action.previous')}
+            disabled={index === 0}
+            onPress={() => step(-1)}
+          />
+          {capture.framing !== 'unframed' && (
+            <ToolButton
+              title={text('action.compare')}
+              label={text('action.compareLabel')}
+              glyph="albums-outline"
+              onPress={() => open('SavedFrameCompare', {captureId: shownId})}
+            />
+          )}
+          <ToolButton
+            title={text('details.title')}
+            glyph="information-circle-outline"
+            on={details}
+            onPress={() => setDetailsAsked(!details)}
+          />
+          <GlyphButton
+            glyph="chevron-forward"
+            label={text('action.next')}
+            disabled={index === captures.length - 1}
+            onPress={() => step(1)}
+          />
+        </View>
+      </View>
+    </Page>
+  );
+};

@@ -2,7 +2,7 @@ import {useRef, useSyncExternalStore} from 'react';
 import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Size} from '../../../typings/geometry';
-import {observable} from '../../local/observable';
+import {observable} from '../../../core/observable';
 import type {Artwork} from '../../ports/media';
 
 interface Job {

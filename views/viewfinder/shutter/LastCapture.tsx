@@ -1,1 +1,61 @@
-export const LastCapture = () => null;
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {Thumbnail} from '../../../components/captures/Thumbnail';
+import {Glyph} from '../../../components/Glyph';
+import {Tag} from '../../../components/Tag';
+import {Touchable} from '../../../components/Touchable';
+import {FIXED} from '../../../helpers/colours';
+import {useNavigator} from '../../../helpers/navigation';
+import {useStored} from '../../../helpers/state';
+import {text} from './messages';
+
+const SAVED_SHOWS_MS = 1500;
+
+const sheet = StyleSheet.create({
+  button: {
+    width: 52,
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: FIXED.mutedOnBar,
+  },
+  saved: {borderColor: FIXED.amber},
+  tag: {position: 'absolute', left: -20, right: -20, alignItems: 'center'},
+});
+
+/** True for a moment after the count grows. */
+const useJustGrew = (count: number): boolean => {
+  const [settled, setSettled] = useState(count);
+  useEffect(() => {
+    if (count > settled) {
+      AccessibilityInfo.announceForAccessibility(text('saved'));
+      const timer = setTimeout(() => setSettled(count), SAVED_SHOWS_MS);
+      return () => clearTimeout(timer);
+    }
+    setSettled(count);
+  }, [count, settled]);
+  return count > settled;
+};
+
+/** The way into Captures, which also shows that a frame was saved without covering the picture. */
+export const LastCapture = () => {
+  const {open} = useNavigator();
+  const captures = useStored(state => state.captures.items);
+  const saved = useJustGrew(captures.length);
+  return (
+    <Touchable
+      aria-label={text('captures')}
+      onPress={() => open('Captures', {})}
+      style={[sheet.button, saved && sheet.saved]}>
+      {captures.length ? (
+        <Thumbnail capture={captures[0]} fit="cover" />
+      ) : (
+        <Glyph name="images-outline" colour={FIXED.onBar} />
+      )}
+      {saved && (
+        <View style={sheet.tag}>
+          <Tag text={text('saved')} look="amber" />
+        </View>
+      )}
+    </Touchable>
+  );
+};

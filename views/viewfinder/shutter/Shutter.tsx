@@ -1,32 +1,95 @@
-import type {RefObject} from 'react';
-import {StyleSheet} from 'react-native';
+import {useRef} from 'react';
+import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {Glyph} from '../../../components/Glyph';
 import {Touchable} from '../../../components/Touchable';
-import type {FeedHandle} from '../../../device/ports/camera';
-import type {FeedState, Scene} from '../../../typings/viewfinder';
+import {FIXED} from '../../../helpers/colours';
+import {useDevice} from '../../../helpers/device';
+import {useProGate} from '../../../helpers/pro';
+import {text} from './messages';
+import {RecordingTime} from './RecordingTime';
+import {useShutter, type ShutterLinks} from './useShutter';
 
-export interface Shot {
-  scene: Scene;
-  cameraName: string;
-  modeLabel: string;
-  upright: boolean;
-  /** Calibrated. Null until the camera has caught up with the lens and zoom asked of it. */
-  feed: FeedState | null;
-}
-
-interface ShutterProps {
-  feed: RefObject<FeedHandle | null>;
-  /** What the viewfinder shows at this moment. */
-  currentShot: () => Shot;
-  /** True when there is no camera session to shoot from. */
-  failed: boolean;
-  /** While busy, the lens, the phone lens and its zoom stay as they are. */
-  onBusy: (busy: boolean) => void;
-}
+const SIZE = 64;
+const HOLD_MS = 450;
+// A thumb wanders during a long clip.
+const WANDER = 160;
+const RECORDING_RED = '#ff3b30';
 
 const sheet = StyleSheet.create({
-  shutter: {width: 64, height: 64, borderRadius: 32, backgroundColor: 'white'},
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    borderRadius: SIZE / 2,
+    borderWidth: 3,
+    borderColor: FIXED.onBar,
+  },
+  button: {
+    width: SIZE - 12,
+    height: SIZE - 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZE / 2,
+    backgroundColor: FIXED.onBar,
+  },
+  photo: {backgroundColor: FIXED.amber},
+  video: {
+    width: 28,
+    height: 28,
+    borderRadius: 0,
+    backgroundColor: RECORDING_RED,
+  },
 });
 
-export const Shutter = (_: ShutterProps) => (
-  <Touchable testID="shutter" aria-label="Shutter" style={sheet.shutter} />
-);
+/** A press takes a photo, and a hold records a clip until the finger lifts. */
+export const Shutter = (links: ShutterLinks) => {
+  const {ArtworkHost} = useDevice().media;
+  const {isPro} = useProGate();
+  const {taking, start, stopClip} = useShutter(links);
+  const held = useRef(false);
+  const recording = taking === 'video';
+
+  // A screen reader cannot hold, so its clip runs until the next press.
+  const press = () => (recording ? stopClip() : start('photo'));
+  const spokenAction = ({nativeEvent}: AccessibilityActionEvent) =>
+    nativeEvent.actionName === 'recordClip' ? start('video') : press();
+  const spokenActions = recording
+    ? [{name: 'activate', label: text('label.recording')}]
+    : [
+        {name: 'activate', label: text('action.photo')},
+        {name: 'recordClip', label: text('action.clip')},
+      ];
+
+  return (
+    <View>
+      <ArtworkHost />
+      <Touchable
+        testID="shutter"
+        aria-label={text(recording ? 'label.recording' : 'label')}
+        accessibilityHint={recording ? undefined : text('hint')}
+        accessibilityActions={spokenActions}
+        onAccessibilityAction={spokenAction}
+        delayLongPress={HOLD_MS}
+        pressRetentionOffset={WANDER}
+        onPress={press}
+        onLongPress={() => {
+          held.current = true;
+          start('video');
+        }}
+        onPressOut={() => {
+          if (held.current) {
+            held.current = false;
+            stopClip();
+          }
+        }}
+        style={sheet.ring}>
+        <View style={[sheet.button, taking && sheet[taking]]}>
+          {!isPro && !taking && (
+            <Glyph name="lock-closed" colour={FIXED.plate} size={18} />
+          )}
+        </View>
+      </Touchable>
+      {recording && <RecordingTime />}
+    </View>
+  );
+};

@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {GlyphButton} from '../../components/GlyphButton';
+import {FIXED, GUTTER, TOUCH_SIZE, useColours} from '../../helpers/colours';
+import {useDevice} from '../../helpers/device';
+import {useOnShow} from '../../helpers/navigation';
+import type {Shot} from '../../typings/capture';
+import type {Size} from '../../typings/geometry';
+import {CroppedClip} from './CroppedClip';
+import {text} from './messages';
+
+interface ClipViewProps {
+  uri: string;
+  /** Null for a clip that was not framed to the gate. */
+  shot: Shot | null;
+  room: Size;
+  onError: () => void;
+}
+
+const sheet = StyleSheet.create({
+  clip: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  controls: {flexDirection: 'row', alignItems: 'center', paddingRight: GUTTER},
+  track: {flex: 1, height: 3},
+  played: {height: 3, backgroundColor: FIXED.amber},
+});
+
+export const ClipView = ({uri, shot, room, onError}: ClipViewProps) => {
+  const {ClipPlayer} = useDevice().media;
+  const {rule} = useColours();
+  const showing = useOnShow();
+  // It waits to be started, since sound may not be welcome on a set.
+  const [playing, setPlaying] = useState(false);
+  const progress = useSharedValue(0);
+  const played = useAnimatedStyle(() => ({width: `${progress.get() * 100}%`}));
+  const aboveControls = {...room, height: room.height - TOUCH_SIZE};
+  const player = (size: Size) => (
+    <ClipPlayer
+      {...size}
+      uri={uri}
+      paused={!playing || !showing}
+      onProgress={fraction => progress.set(fraction)}
+      onError={onError}
+    />
+  );
+  return (
+    <>
+      <View style={sheet.clip}>
+        {shot?.clip ? (
+          <CroppedClip
+            setup={shot.setup}
+            footage={shot.clip}
+            room={aboveControls}
+            player={player}
+          />
+        ) : (
+          player(aboveControls)
+        )}
+      </View>
+      <View style={sheet.controls}>
+        <GlyphButton
+          glyph={playing ? 'pause' : 'play'}
+          label={text(playing ? 'action.pause' : 'action.play')}
+          onPress={() => setPlaying(!playing)}
+        />
+        <View style={[sheet.track, {backgroundColor: rule}]}>
+          <Animated.View style={[sheet.played, played]} />
+        </View>
+      </View>
+    </>
+  );
+};

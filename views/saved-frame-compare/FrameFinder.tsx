@@ -1,0 +1,125 @@
+import {Image, StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {Enlarged} from '../../components/captures/Enlarged';
+import {FocalDial} from '../../components/finder/dial/FocalDial';
+import {BACKDROP_SCALE, LensPicture} from '../../components/finder/LensPicture';
+import {ToolButton} from '../../components/finder/ToolButton';
+import {angleAcross, fieldOf} from '../../core/optics/gate';
+import {mountedLensName} from '../../core/optics/lenses';
+import {stopOf} from '../../core/viewfinder/stops';
+import {FIXED, GUTTER} from '../../helpers/colours';
+import {useMeasure} from '../../helpers/measure';
+import type {Capture, Footage, FrameSetup} from '../../typings/capture';
+import {text} from './messages';
+import {SaveLensButton} from './SaveLensButton';
+import {useSavedFinder} from './useSavedFinder';
+
+interface FrameFinderProps {
+  capture: Capture;
+  setup: FrameSetup;
+  photo: Footage;
+  uri: string;
+}
+
+const sheet = StyleSheet.create({
+  fill: {flex: 1, backgroundColor: FIXED.bar, userSelect: 'none'},
+  row: {flexDirection: 'row'},
+  picture: {flex: 1, overflow: 'hidden'},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+  },
+  rail: {
+    width: 132,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    padding: 4,
+  },
+  readout: {paddingVertical: 8},
+  lens: {color: FIXED.onBar, fontSize: 22, fontWeight: '700'},
+  angle: {color: FIXED.mutedOnBar, fontSize: 14},
+});
+
+/** The viewfinder's own picture, dial and gestures, over an uncropped photo. */
+export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
+  const frame = useSafeAreaFrame();
+  const landscape = frame.width > frame.height;
+  const [picture, onLayout] = useMeasure();
+  const {scene, selection, phone, plan, zoomTo, toggleCompare} = useSavedFinder(
+    setup,
+    photo,
+    picture,
+  );
+  const {rig, choice, lines, compare} = scene;
+  const {focalMm, squeeze} = stopOf(rig, choice);
+  const lens = mountedLensName(focalMm, squeeze);
+  const field = fieldOf(rig, focalMm, squeeze);
+
+  return (
+    <View style={[sheet.fill, landscape && sheet.row]}>
+      <View testID="picture" onLayout={onLayout} style={sheet.picture}>
+        {plan && picture && (
+          <LensPicture
+            plan={plan}
+            picture={picture}
+            lines={lines}
+            selection={selection}
+            tooWideTitle={text('tooWide.title')}
+            onZoomTo={zoomTo}
+            onLookThrough={toggleCompare}>
+            <Enlarged footage={photo} picture={picture} scale={BACKDROP_SCALE}>
+              {size => (
+                <Image
+                  source={{uri}}
+                  resizeMode="stretch"
+                  resizeMethod="none"
+                  style={size}
+                />
+              )}
+            </Enlarged>
+          </LensPicture>
+        )}
+      </View>
+      <FocalDial
+        {...phone}
+        rig={rig}
+        selection={selection}
+        vertical={landscape}
+      />
+      <View style={landscape ? sheet.rail : sheet.bar}>
+        <View style={[sheet.readout, !landscape && sheet.fill]}>
+          <Text
+            testID="readout-lens"
+            maxFontSizeMultiplier={1.2}
+            style={sheet.lens}>
+            {lens}
+          </Text>
+          <Text
+            testID="readout-angle"
+            maxFontSizeMultiplier={1.2}
+            style={sheet.angle}>
+            {text('readout.angle', {
+              across: angleAcross(field.width).toFixed(1),
+              down: angleAcross(field.height).toFixed(1),
+            })}
+          </Text>
+        </View>
+        <ToolButton
+          testID="compare-toggle"
+          title={text('tool.compare')}
+          glyph={compare ? 'albums' : 'albums-outline'}
+          on={compare}
+          onPress={toggleCompare}
+        />
+        <SaveLensButton
+          source={capture}
+          photo={photo}
+          setup={{...setup, choice, compare: false}}
+          lens={lens}
+        />
+      </View>
+    </View>
+  );
+};

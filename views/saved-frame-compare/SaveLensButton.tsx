@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {StyleSheet, Text} from 'react-native';
+import {captureText} from '../../components/captures/messages';
+import {savePhoto} from '../../components/captures/saveCapture';
+import {useCaptureGate} from '../../components/captures/useCaptureGate';
+import {Touchable} from '../../components/Touchable';
+import {keptNames} from '../../core/captures/keptNames';
+import {FIXED, GUTTER} from '../../helpers/colours';
+import {useDevice} from '../../helpers/device';
+import {useSend} from '../../helpers/state';
+import {noticeShown} from '../../store/notice';
+import type {Capture, Footage, FrameSetup} from '../../typings/capture';
+import {text} from './messages';
+
+interface SaveLensButtonProps {
+  source: Capture;
+  photo: Footage;
+  setup: FrameSetup;
+  lens: string;
+}
+
+const sheet = StyleSheet.create({
+  button: {paddingHorizontal: GUTTER, backgroundColor: FIXED.amber},
+  title: {color: FIXED.onAmber, fontSize: 16, fontWeight: '600'},
+});
+
+/** The new capture takes its own copy of the photo, so either can be deleted, and keeps the time of the light in it. */
+export const SaveLensButton = ({
+  source,
+  photo,
+  setup,
+  lens,
+}: SaveLensButtonProps) => {
+  const {files, media, telemetry} = useDevice();
+  const send = useSend();
+  const withRoom = useCaptureGate();
+  const [saving, setSaving] = useState(false);
+
+  const save = async () => {
+    setSaving(true);
+    try {
+      const path = await files.duplicate(keptNames(source.id).original);
+      await send(savePhoto(setup, {path, footage: photo}, source.takenAt));
+      send(noticeShown({text: text('saved', {lens})}));
+    } catch (error) {
+      telemetry.recordError(error);
+      send(noticeShown({text: captureText('save.failed')}));
+    }
+    setSaving(false);
+  };
+
+  return (
+    <>
+      <media.ArtworkHost />
+      <Touchable
+        aria-label={text('action.saveLabel', {lens})}
+        disabled={saving}
+        onPress={() => withRoom(save)}
+        style={sheet.button}>
+        <Text maxFontSizeMultiplier={1.4} style={sheet.title}>
+          {text('action.save')}
+        </Text>
+      </Touchable>
+    </>
+  );
+};

@@ -1,0 +1,63 @@
+import {useLayoutEffect, useMemo, useState} from 'react';
+import {FINDER_WORDS} from '../../components/finder/messages';
+import {asPhone} from '../../core/captures/footage';
+import {sceneOf} from '../../core/captures/setup';
+import {isTooWide} from '../../core/viewfinder/plan';
+import {
+  kitStops,
+  stopOf,
+  widestFirst,
+  withStop,
+} from '../../core/viewfinder/stops';
+import {useFinderPlan} from '../../helpers/finderPlan';
+import {useLatest} from '../../helpers/latest';
+import {useLensSelection} from '../../helpers/lensSelection';
+import type {Footage, FrameSetup} from '../../typings/capture';
+import type {Size} from '../../typings/geometry';
+
+/** The viewfinder's selection and plan, with a saved photo in place of the phone. */
+export const useSavedFinder = (
+  setup: FrameSetup,
+  photo: Footage,
+  picture: Size | null,
+) => {
+  const {rig} = setup;
+  const [settled, setSettled] = useState(setup.choice);
+  const [compare, setCompare] = useState(true);
+  const selection = useLensSelection(rig, settled, setSettled);
+  const {choice} = selection;
+  const phone = useMemo(() => asPhone(photo), [photo]);
+  const scene = useMemo(
+    () => sceneOf({...setup, choice, compare}),
+    [setup, choice, compare],
+  );
+  const view = useMemo(
+    () => picture && {...phone, picture, words: FINDER_WORDS},
+    [phone, picture],
+  );
+  const [plan, zoomTo] = useFinderPlan(scene, view);
+
+  // A photo taken on a long lens would be a speck inside the kit's widest.
+  const zoomToPhoto = useLatest(() => {
+    const stop = stopOf(rig, choice);
+    const stops = withStop(kitStops(rig), stop);
+    const first = stops.find(
+      each => !isTooWide(rig, each, phone) || widestFirst(each, stop) >= 0,
+    );
+    zoomTo(first && first !== stops[0] ? first : null);
+  });
+  useLayoutEffect(() => {
+    if (compare) {
+      zoomToPhoto();
+    }
+  }, [compare, zoomToPhoto]);
+
+  return {
+    scene,
+    selection,
+    phone,
+    plan,
+    zoomTo,
+    toggleCompare: () => setCompare(!compare),
+  };
+};
