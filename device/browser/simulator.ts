@@ -1,4 +1,4 @@
-import {observable} from '../local/observable';
+import {observable} from '../../core/observable';
 
 /** What the preview's controls and link parameters set, and the browser's ports follow. */
 export interface Simulation {

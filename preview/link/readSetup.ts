@@ -2,6 +2,7 @@ import {readKit} from '../../core/input/readKit';
 import {ASPECT_RATIO, FOCAL_LENGTH, SQUEEZE} from '../../core/input/rules';
 import {LIMITS} from '../../core/limits';
 import {chooseFocal} from '../../core/optics/lenses';
+import {snapRatio, STANDARD_RATIOS} from '../../core/viewfinder/frameLines';
 import {explainKit} from '../../helpers/typing';
 import type {ToolkitStore} from '../../store/createStore';
 import {finderChanged, type FinderState} from '../../store/finder';
@@ -40,10 +41,13 @@ const readLenses = (link: LinkParameters): LensSpec[] | undefined => {
 const readFinder = (link: LinkParameters): Partial<FinderState> => {
   const typed = (link.text('ratios') ?? '').split(',').filter(Boolean);
   const ratios = [
-    ...new Set(typed.map(text => numberIn('ratios', text, ASPECT_RATIO))),
+    ...new Set(
+      typed.map(text => snapRatio(numberIn('ratios', text, ASPECT_RATIO))),
+    ),
   ];
   return {
     ratios,
+    custom: ratios.find(ratio => !STANDARD_RATIOS.includes(ratio)) ?? null,
     extractionPct: link.choice('extraction', [100, 95, 90, 80] as const) ?? 100,
     compare: link.flag('compare'),
   };

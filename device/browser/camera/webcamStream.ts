@@ -21,14 +21,13 @@ export const closeStream = (stream: MediaStream) =>
 export const lensOf = (
   stream: MediaStream,
   {width, height}: Size,
-): PhoneLens & {fixedShape: string} => {
+): PhoneLens => {
   const {feedAngle} = simulator.get();
-  const aspect = Math.max(width / height, height / width);
   return {
-    id: `${stream.getVideoTracks()[0].label} ${aspect.toFixed(2)}`,
+    id: stream.getVideoTracks()[0].label,
     name: 'Webcam',
     tangent: Math.tan(((feedAngle ?? USUAL_DEGREES) * Math.PI) / 360),
-    aspect,
+    aspect: Math.max(width / height, height / width),
     fixedShape: width < height ? 'portrait' : 'landscape',
     maxZoom: 1,
     trust: feedAngle ? 'reported' : 'estimated',

@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {Chips} from '../../components/forms/Chips';
+import {GlyphButton} from '../../components/GlyphButton';
+import {
+  nudgeLine,
+  selectLine,
+  SIDES,
+  type Marking,
+} from '../../core/calibration/marking';
+import {text} from './messages';
+
+interface MarkingControlsProps {
+  marking: Marking;
+  onChange: (marking: Marking) => void;
+}
+
+/** Of the feed's width: about a point under the magnifier. */
+const NUDGE = 0.0004;
+
+const sheet = StyleSheet.create({
+  rows: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  nudges: {flexDirection: 'row'},
+});
+
+export const MarkingControls = ({marking, onChange}: MarkingControlsProps) => {
+  const nudge = (step: number) => () =>
+    onChange(nudgeLine(marking, marking.selected, step));
+  return (
+    <View style={sheet.rows}>
+      <Chips
+        label={text('line.label')}
+        options={SIDES.map(value => ({value, title: text(`line.${value}`)}))}
+        chosen={marking.selected}
+        onPress={side => onChange(selectLine(marking, side))}
+      />
+      <View style={sheet.nudges}>
+        <GlyphButton
+          glyph="caret-back"
+          label={text('line.nudgeLeft')}
+          onPress={nudge(-NUDGE)}
+        />
+        <GlyphButton
+          glyph="caret-forward"
+          label={text('line.nudgeRight')}
+          onPress={nudge(NUDGE)}
+        />
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,42 @@
+import {View} from 'react-native';
+import {Copy} from '../../components/Copy';
+import type {Marking} from '../../core/calibration/marking';
+import type {LensMeasurement} from '../../core/calibration/measureLens';
+import type {PhoneLens} from '../../typings/viewfinder';
+import {correctionOf, degreesOf} from './figures';
+import {text} from './messages';
+
+interface MarkingResultProps {
+  marking: Marking;
+  lens: PhoneLens;
+  /** Null until both lines are placed. */
+  measured: LensMeasurement | null;
+}
+
+/** What to do next, or what the two lines measure. */
+export const MarkingResult = ({
+  marking: {placed, selected},
+  lens,
+  measured,
+}: MarkingResultProps) => {
+  if (!measured) {
+    return (
+      <Copy>
+        {text(`line.${placed[selected] ? 'refine' : 'place'}.${selected}`)}
+      </Copy>
+    );
+  }
+  const angles = {measured: degreesOf(measured), own: degreesOf(lens)};
+  return measured.refusal ? (
+    <Copy look="error" role="alert">
+      {text(`refusal.${measured.refusal}`, angles)}
+    </Copy>
+  ) : (
+    <View accessible aria-live="polite">
+      <Copy look="strong">
+        {text('result.correction', {correction: correctionOf(measured, lens)})}
+      </Copy>
+      <Copy look="caption">{text('result.angle', angles)}</Copy>
+    </View>
+  );
+};
