@@ -1,98 +1,113 @@
-import {integer, min, record, string, type, unknown} from 'superstruct';
 import type {Device} from '../device/ports/device';
-import type {Migration, StoredFields} from './migrations';
-import {salvage, type StoredShape} from './salvage';
+import {withDeadline} from './deadline';
+import type {StoredFields} from './migrations';
 import type {StorageTrouble} from './storageHealth';
+import {
+  openStoredText,
+  setAside,
+  toStoredText,
+  type SliceFormat,
+} from './storedText';
 
-export interface GuardOptions extends Pick<Device, 'storage' | 'clock'> {
-  shape: StoredShape;
-  migrations: Migration[];
-  /** Null once a write succeeds after one that failed. */
+interface GuardOptions extends Pick<Device, 'storage' | 'system'>, SliceFormat {
+  /** Null withdraws the last report. */
   report: (trouble: StorageTrouble | null) => void;
 }
 
-export interface GuardedStorage {
+interface GuardedStorage {
   getItem(key: string): Promise<StoredFields | undefined>;
   setItem(key: string, state: StoredFields): Promise<void>;
   removeItem(): Promise<void>;
 }
 
-const envelope = type({
-  version: min(integer(), 1),
-  fields: record(string(), unknown()),
-});
-
-const open = (
-  text: string,
-  {shape, migrations}: GuardOptions,
-): ReturnType<typeof salvage> | 'newer' => {
-  try {
-    const {version, fields} = envelope.create(JSON.parse(text));
-    return version > migrations.length + 1
-      ? 'newer'
-      : salvage(
-          migrations
-            .slice(version - 1)
-            .reduce((older, step) => step(older), fields),
-          shape,
-        );
-  } catch {
-    return {fields: {}, whole: false};
-  }
-};
+const READ_DEADLINE_MS = 10000;
 
 /**
  * One slice's storage for redux-persist, which by itself writes defaults over
  * whatever it failed to read. This writes only once the stored text is understood or set aside.
  */
 export const guardStorage = (options: GuardOptions): GuardedStorage => {
-  const {storage, clock, migrations, report} = options;
-  let writable = false;
-  let failing = false;
+  const {storage, system, report} = options;
+  let barred: StorageTrouble | null = 'unread';
+  let onDisk: string | undefined;
+  let latest: string | undefined;
+  let reminded = false;
+  let writes = Promise.resolve();
+  let stopRetrying: (() => void) | undefined;
 
   const read = async (key: string): Promise<StoredFields | undefined> => {
-    const text = await storage.getItem(key);
-    const opened =
-      text === null ? {fields: undefined, whole: true} : open(text, options);
-    if (opened === 'newer') {
-      report('newer');
+    const text = await withDeadline(
+      storage.getItem(key).catch(() => storage.getItem(key)),
+      READ_DEADLINE_MS,
+    );
+    if (text === null) {
+      barred = null;
       return undefined;
     }
-    writable =
-      opened.whole ||
-      (await storage
-        .setItem(`${key}.damaged.${clock.now()}`, String(text))
-        .then(
-          () => true,
-          () => false,
-        ));
-    if (!opened.whole) {
-      report(writable ? 'damaged' : 'unread');
+    const opened = openStoredText(text, options);
+    if (opened === 'newer') {
+      barred = 'newer';
+      return undefined;
     }
+    if (opened.whole) {
+      barred = null;
+      onDisk = text;
+      return opened.fields;
+    }
+    await setAside(storage, key, text).then(
+      () => {
+        barred = null;
+        report('damaged');
+      },
+      () => {},
+    );
     return opened.fields;
   };
 
+  const writeLatest = async (key: string): Promise<void> => {
+    const text = latest;
+    if (text === undefined || text === onDisk) {
+      return;
+    }
+    try {
+      await storage.setItem(key, text);
+      onDisk = text;
+      if (stopRetrying) {
+        stopRetrying();
+        stopRetrying = undefined;
+        report(null);
+      }
+    } catch {
+      onDisk = undefined;
+      // Freeing space means leaving the app, so leaving and returning both try again.
+      stopRetrying ??= system.watchForeground(() => queueWrite(key));
+      report('unsaved');
+    }
+  };
+  // One at a time, so that a slow write cannot land on top of a later one.
+  const queueWrite = (key: string): Promise<void> =>
+    (writes = writes.then(() => writeLatest(key)));
+
   return {
-    getItem: key =>
-      read(key).catch(() => {
-        report('unread');
-        return undefined;
-      }),
+    getItem: async key => {
+      const fields = await read(key).catch(() => undefined);
+      if (barred) {
+        report(barred);
+      }
+      return fields;
+    },
     setItem: async (key, state) => {
-      if (!writable) {
-        return;
+      const text = toStoredText({...state, _persist: undefined}, options);
+      const changed = latest !== undefined && text !== latest;
+      latest = text;
+      if (!barred) {
+        await queueWrite(key);
+      } else if (changed && !reminded) {
+        // Says it again at the first change that is not kept, in case it was dismissed.
+        reminded = true;
+        report(null);
+        report(barred);
       }
-      const fields = {...state, _persist: undefined};
-      const failed = await storage
-        .setItem(key, JSON.stringify({version: migrations.length + 1, fields}))
-        .then(
-          () => false,
-          () => true,
-        );
-      if (failed || failing) {
-        report(failed ? 'unsaved' : null);
-      }
-      failing = failed;
     },
     // redux-persist asks for this, but only its purge calls it.
     removeItem: () => Promise.reject(new Error('Stored data is never purged')),

@@ -4,7 +4,7 @@ export const modesText = defineTexts('modes', {
   'label.size': 'Size',
   'size.all': 'All',
   'tag.approximate': 'Approximate',
-  'tag.chosen': 'In use',
+  'tag.chosen': 'Chosen',
   'detail.squeeze': '{squeeze} squeeze',
   'note.sameGates': 'Also for {bodies}.',
   'note.approximate':

@@ -34,7 +34,8 @@ export const SQUEEZE: NumberRule = {
 };
 export const GATE_SIDE: NumberRule = {
   kind: 'plain',
-  min: 1,
+  // The tables' shortest side is 0.93 mm.
+  min: 0.5,
   max: 300,
   unit: ['mm'],
 };

@@ -8,7 +8,7 @@ export interface CameraMatch {
 
 /** How crews shorten names. Both the name and the search go through these. */
 const SHORT_FORMS: [RegExp, string][] = [
-  [/\bblack ?magic( design)?\b/, 'bmd'],
+  [/\bblackmagic( design)?\b/, 'bmd'],
   [/\bpocket cinema camera\b/, 'bmpcc'],
   [/\bcinema camera\b/, 'bmcc'],
   [/\beos /, ''],
@@ -36,6 +36,7 @@ const wordsOf = (text: string): string[] =>
   text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/black\W+magic/, 'blackmagic')
     .match(/[a-z]+|\d+/g) ?? [];
 
 const shorten = (words: string[]): string[] =>

@@ -52,7 +52,7 @@ export const CameraComparison = ({
   const focalMm = setup?.focalMm ?? FOCAL_WITH_NO_RIG_MM;
   const sides = {
     label: text('row.camera'),
-    values: cameras.map((_, side) => text('side.letter', {side})),
+    values: cameras.map(({name}) => name),
   };
   return (
     <Page title={text('bar.title')}>

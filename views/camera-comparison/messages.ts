@@ -2,7 +2,6 @@ import {defineTexts} from '../../helpers/texts';
 
 export const text = defineTexts('cameraComparison', {
   'bar.title': 'Compare cameras',
-  'side.letter': '{side, select, 0 {A} other {B}}',
   'side.line': '{side, select, 0 {A, solid} other {B, dashed}}',
   'side.mode': '{mode}. Tap to change the mode.',
   'drawing.label': 'Both gates to one scale. A is {first} and B is {second}.',
@@ -19,7 +18,7 @@ export const text = defineTexts('cameraComparison', {
   'row.codecs': 'Codecs',
   'row.angle': 'Horizontal angle',
   'row.fullFrame': 'Full-frame equivalent',
-  'row.match': 'As wide as A',
+  'row.match': 'Lens as wide as A’s',
   'value.mm': '{value} mm',
   'value.none': 'None',
   'value.unlisted': 'None listed',

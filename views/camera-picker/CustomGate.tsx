@@ -4,8 +4,9 @@ import {NumberField, TextField} from '../../components/forms/FormFields';
 import {FormPage} from '../../components/forms/FormPage';
 import {GATE_SIDE, SQUEEZE} from '../../core/input/rules';
 import {LIMITS} from '../../core/limits';
-import {CUSTOM_GATE_ID, formatOfGate} from '../../core/optics/format';
+import {formatOfGate} from '../../core/optics/format';
 import {squeezeInForce} from '../../core/optics/lenses';
+import {findCamera} from '../../data/cameras/catalogue';
 import {textSchema, useNumberReader} from '../../helpers/typing';
 import type {ScreenProps} from '../../typings/screens';
 import {text} from './messages';
@@ -15,7 +16,7 @@ export const CustomGate = (target: ScreenProps['CustomGate']) => {
   const numbers = useNumberReader();
   const {rig, choose} = useFormatChoice(target);
   const [initialValues] = useState(() =>
-    rig?.cameraId === CUSTOM_GATE_ID
+    rig && !findCamera(rig.cameraId)
       ? {
           width: numbers.toText(rig.sensorWmm, GATE_SIDE),
           height: numbers.toText(rig.sensorHmm, GATE_SIDE),

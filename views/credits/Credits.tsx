@@ -1,3 +1,39 @@
+import {Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+import {Copy} from '../../components/Copy';
+import {GroupHeading} from '../../components/lists/GroupHeading';
 import {Page} from '../../components/Page';
+import {GUTTER} from '../../helpers/colours';
+import {ISC_NOTICE, MIT_NOTICE} from './licences';
+import {text} from './messages';
 
-export const Credits = () => <Page title="Credits">{null}</Page>;
+const TOPICS = [
+  'cameras',
+  'figures',
+  'rates',
+  'gels',
+  'places',
+  'sky',
+  'type',
+] as const;
+
+const sheet = StyleSheet.create({
+  body: {padding: GUTTER, fontSize: 14, lineHeight: 20},
+});
+
+export const Credits = () => (
+  <Page title={text('bar.title')}>
+    {[
+      ...TOPICS.map(topic => [text(`${topic}.title`), text(`${topic}.body`)]),
+      [text('mit.title'), MIT_NOTICE],
+      [text('isc.title'), ISC_NOTICE],
+    ].map(([title, body]) => (
+      <Fragment key={title}>
+        <GroupHeading title={title} />
+        <Copy selectable style={sheet.body}>
+          {body}
+        </Copy>
+      </Fragment>
+    ))}
+  </Page>
+);

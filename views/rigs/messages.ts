@@ -24,7 +24,7 @@ export const text = defineTexts('rigs', {
   'kit.lens': 'Lens {number}',
   'kit.remove': 'Remove lens {number}',
   'kit.typed': 'Add lenses',
-  'kit.placeholder': '18 25 35 50 2x 24-290',
+  'kit.placeholder': 'Such as 18 25 50 2x 24-290',
   'kit.hint': 'Primes and zooms in mm. A squeeze goes just after its lens.',
   'kit.reading': 'Read as {count, plural, one {# lens} other {# lenses}}',
   'kit.add': 'Add to kit',

@@ -1,3 +1,4 @@
+import {format} from 'date-fns/format';
 import {StyleSheet, View} from 'react-native';
 import {Copy} from '../../components/Copy';
 import {ListRow} from '../../components/lists/ListRow';
@@ -30,7 +31,7 @@ export const ProStanding = () => {
         {!!expiresAt && (
           <Copy look="caption">
             {text(isPro ? 'pro.until' : 'pro.ended', {
-              date: Date.parse(expiresAt),
+              date: format(Date.parse(expiresAt), 'd MMMM yyyy'),
             })}
           </Copy>
         )}

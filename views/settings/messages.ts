@@ -22,9 +22,8 @@ export const text = defineTexts('settings', {
     'Screens opened, how purchases end and where the app fails. Never pictures, places, figures or notes.',
   'pro.free': 'Free',
   'pro.owned': 'Pro: {plan}',
-  'pro.until': 'Paid until {date, date, long}.',
-  'pro.ended':
-    'Pro ended on {date, date, long}. All that you saved is still here.',
+  'pro.until': 'Paid until {date}.',
+  'pro.ended': 'Pro ended on {date}. All that you saved is still here.',
   'pro.plans': 'See plans',
   'row.credits': 'Data credits',
 });

@@ -1,0 +1,28 @@
+import {defineTexts} from '../../helpers/texts';
+
+export const text = defineTexts('credits', {
+  'bar.title': 'Data credits',
+  'cameras.title': 'Cameras and film gates',
+  'cameras.body':
+    'Camera data compiled from makers’ published specifications, with modifications, using sg-onset (ksallee, MIT), Camera Sensor Database (Ember Light, MIT), Cine Power Planner (Hugo9809, ISC) and CrateCamDB (https://github.com/CrateTools/CrateCamDB, CC BY 4.0, https://creativecommons.org/licenses/by/4.0/), which includes data derived from VFXCamDB (Tony D’Agostino) and Matchmove machine. Product names are their owners’ trademarks.',
+  'figures.title': 'Further camera figures',
+  'figures.body':
+    'Some sizes come from Lazy Camera, On Set Pro, DepthLab, slashCAM, No Film School, konvas.org, memento (jujumo) and Wikipedia’s contributors. Figures only were taken.',
+  'rates.title': 'Data rates',
+  'rates.body':
+    'Apple’s, Avid’s, ARRI’s, Sony’s, Blackmagic Design’s and Canon’s published figures, as transcribed by Proxy-calc-Vue (Flamerinus), root6, Lazy Camera, On Set Pro and an unnamed author. Figures only were taken.',
+  'gels.title': 'Gels',
+  'gels.body':
+    'LEE Filters’ brochure The Art of Light; Rosco’s and LEE’s product pages and Dan Berens’s table, as quoted by lz-scopes (Lars Zumpe); and an unnamed author’s gel library. Figures only were taken.',
+  'places.title': 'Places and time zones',
+  'places.body':
+    'Place names are reduced from city-timezones (Kevin Roberts, MIT). Time zones come from tz-lookup (The Dark Sky Company and PhotoStructure, CC0), built on timezone-boundary-builder (Evan Siroky), whose data is © OpenStreetMap contributors, under the Open Database Licence (https://opendatacommons.org/licenses/odbl/).',
+  'sky.title': 'Sun, moon and compass',
+  'sky.body':
+    'Positions come from SunCalc (© Volodymyr Agafonkin, BSD 2-Clause), after Jean Meeus. Magnetic declination comes from the World Magnetic Model 2025, through magvar (Darren Yeates, MIT).',
+  'type.title': 'Typeface and icons',
+  'type.body':
+    'Reports are set in DejaVu Sans Condensed: © 2003 Bitstream, Inc., © 2006 Tavmjong Bah, under the Bitstream Vera and Arev font licences, with DejaVu’s changes in the public domain. Icons are Ionicons (Ionic, MIT).',
+  'mit.title': 'MIT licence',
+  'isc.title': 'ISC licence',
+});
