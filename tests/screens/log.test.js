@@ -30,7 +30,7 @@ const sharedPdf = async ({files}) => {
     mimeType: 'application/pdf',
     encoding: 'base64',
   });
-  return readPdf(files.shared[0].content);
+  return act(() => readPdf(files.shared[0].content));
 };
 
 const valueOf = label => screen.getByLabelText(label).props.value;
@@ -274,7 +274,7 @@ describe('gear lists', () => {
     await press('Add item');
     await press('Save');
     screen.getByText('This cannot be empty.');
-    screen.getByText('0× is outside 1× to 9999×.');
+    screen.getByText('0 is outside 1 to 9999.');
     await type('Item 2', 'Battery');
     await type('Quantity of item 2', 'x6');
     await press('Save');

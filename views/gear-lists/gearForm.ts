@@ -10,7 +10,8 @@ export const QUANTITY: NumberRule = {
   min: 1,
   max: 9999,
   whole: true,
-  unit: ['×', 'x'],
+  // Messages show the first spelling.
+  unit: ['', '×', 'x'],
 };
 
 export interface TypedItem {

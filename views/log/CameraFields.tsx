@@ -41,21 +41,20 @@ const BackToRig = () => {
 
 export const CameraFields = ({focus}: CameraFieldsProps) => (
   <>
-    <FieldPair>
-      <TextField
-        name="roll"
-        label={text('field.roll')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus={focus === 'roll'}
-      />
-      <TextField
-        name="cameraLabel"
-        label={text('field.camera')}
-        autoCorrect={false}
-        autoFocus={focus === 'camera'}
-      />
-    </FieldPair>
+    <TextField
+      name="roll"
+      label={text('field.roll')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoFocus={focus === 'roll'}
+    />
+    <TextField
+      name="cameraLabel"
+      label={text('field.camera')}
+      autoCorrect={false}
+      autoFocus={focus === 'camera'}
+    />
+
     <FieldPair>
       <NumberField
         name="focalMm"

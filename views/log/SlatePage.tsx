@@ -5,6 +5,7 @@ import {useLimit} from '../../components/useLimit';
 import {LIMITS} from '../../core/limits';
 import {takeAfter} from '../../core/log/slate';
 import {rateOf, timecodeAt} from '../../core/log/wallClock';
+import {ColoursContext, DARK} from '../../helpers/colours';
 import {useDevice} from '../../helpers/device';
 import {useStored} from '../../helpers/state';
 import {LastTake} from './LastTake';
@@ -13,11 +14,11 @@ import {SlateBoard} from './SlateBoard';
 import {NO_NOTES, useSlate} from './useSlate';
 
 const sheet = StyleSheet.create({
-  page: {flexGrow: 1},
+  page: {flexGrow: 1, backgroundColor: DARK.page},
   across: {flexDirection: 'row'},
   board: {flex: 1, minHeight: 216},
   side: {width: 190, justifyContent: 'flex-end'},
-  buttons: {gap: 8, padding: 8},
+  buttons: {columnGap: 8, padding: 8},
   button: {flexGrow: 1, flexBasis: 'auto', minHeight: 52},
 });
 
@@ -38,26 +39,28 @@ export const SlatePage = () => {
   };
 
   return (
-    <ScrollView contentContainerStyle={[sheet.page, wide && sheet.across]}>
-      <View style={sheet.board}>
-        <SlateBoard slate={slate} wide={wide} />
-      </View>
-      <View style={wide && sheet.side}>
-        {last && <LastTake take={last} stacked={wide} />}
-        <View style={[sheet.buttons, !wide && sheet.across]}>
-          <ActionButton
-            title={text('action.nextTake')}
-            onPress={() => write({...slate, take: takeAfter(slate.take)})}
-            style={sheet.button}
-          />
-          <ActionButton
-            title={text('action.logTake', {take: upcoming.take})}
-            look="main"
-            onPress={() => ifRoom(logNow)}
-            style={sheet.button}
-          />
+    <ColoursContext value={DARK}>
+      <ScrollView contentContainerStyle={[sheet.page, wide && sheet.across]}>
+        <View style={sheet.board}>
+          <SlateBoard slate={slate} wide={wide} />
         </View>
-      </View>
-    </ScrollView>
+        <View style={wide && sheet.side}>
+          {last && <LastTake take={last} stacked={wide} />}
+          <View style={[sheet.buttons, !wide && sheet.across]}>
+            <ActionButton
+              title={text('action.nextTake')}
+              onPress={() => write({...slate, take: takeAfter(slate.take)})}
+              style={sheet.button}
+            />
+            <ActionButton
+              title={text('action.logTake', {take: upcoming.take})}
+              look="main"
+              onPress={() => ifRoom(logNow)}
+              style={sheet.button}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </ColoursContext>
   );
 };

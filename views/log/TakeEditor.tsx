@@ -61,7 +61,13 @@ export const TakeEditor = ({takeId}: ScreenProps['TakeEditor']) => {
       onSave={save}
       onDelete={take && (() => send(deleteTake(take.id)))}>
       <SceneFields renumber={!take} />
-      <TextField name="note" label={text('field.note')} multiline />
+      <TextField
+        name="note"
+        label={text('field.note')}
+        multiline
+        numberOfLines={4}
+        textAlignVertical="top"
+      />
       <ToggleField name="circled" label={text('field.circled')} />
       <FieldPair>
         <TimecodeField name="tcIn" />
