@@ -20,10 +20,10 @@ export interface CameraSettings {
 }
 
 /** T5.6 stands for 5.657. A stop that is not a full mark is taken as typed. */
-export const exactStop = (stop: number): number =>
+const exactStop = (stop: number): number =>
   MARKED_STOPS.includes(stop) ? stopAtMark(MARKED_STOPS.indexOf(stop)) : stop;
 
-export const stopsBetween = (from: number, to: number): number =>
+const stopsBetween = (from: number, to: number): number =>
   2 * Math.log2(to / from);
 
 /** The mark at or below a stop and the tenths past it, as a meter reads. Undefined off the scale. */

@@ -1,6 +1,7 @@
 import type {Gel} from '../../typings/gel';
 
 export interface GelStack {
+  /** Strongest first. */
   gels: Gel[];
   mired: number;
   /** The shift still wanted once the stack is on. */
@@ -30,7 +31,7 @@ const stackOf = (gels: Gel[], shift: number): GelStack => {
     1,
   );
   return {
-    gels,
+    gels: [...gels].sort((a, b) => Math.abs(b.mired) - Math.abs(a.mired)),
     mired,
     residual: shift - mired,
     stopsLost: passed ? Math.log2(1 / passed) : null,

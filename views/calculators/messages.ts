@@ -58,7 +58,7 @@ export const calculatorText = defineTexts('calculators', {
   'duration.unreadable': 'Enter a time such as 30 s, 1 h 30 min or 1:30:00.',
   'duration.outOfRange': 'Enter a time between 0.01 s and a year.',
   'figure.count': '{value, number}',
-  'figure.stops': '{stops} {count, plural, =1 {stop} other {stops}}',
+  'figure.stops': '{stops, plural, one {# stop} other {# stops}}',
   'figure.speed': 'Shutter speed',
   'figure.frames': 'Frames',
 
@@ -96,7 +96,7 @@ export const calculatorText = defineTexts('calculators', {
   'aspect.raster.dci2k': 'DCI 2K',
   'aspect.raster.dci4k': 'DCI 4K',
   'aspect.raster.vertical': 'Vertical HD',
-  'aspect.gateRatio': 'Gate',
+  'aspect.gateRatio': 'Gate shape',
   'aspect.used': 'Gate used',
   'aspect.fit': 'Delivery',
   'aspect.bars.letterbox': 'Letterbox',
@@ -158,7 +158,7 @@ export const calculatorText = defineTexts('calculators', {
 
   'falloff.from': 'Measured at',
   'falloff.to': 'New distance',
-  'falloff.light': 'Light there',
+  'falloff.light': 'New level',
   'falloff.change': 'Change',
   'falloff.table': 'Distance for a change of',
   'falloff.note':
@@ -179,6 +179,8 @@ export const calculatorText = defineTexts('calculators', {
   'gels.unpublished': 'No figure',
   'gels.outOfReach':
     'No two gels in this range come close. See the residual for what is left to correct.',
+  'gels.opposed':
+    'These two gels partly cancel, which wastes light. One gel may do.',
   'gels.roscoLoss': 'Rosco’s light losses are approximate.',
   'gels.unconfirmed': 'So are its CTS shifts.',
   'gels.note': 'These gels do not correct green or magenta.',

@@ -66,14 +66,15 @@ export const choiceField = <Value>(
   values: readonly Value[],
   titleOf: (value: Value) => string,
   preset: Value = values[0],
-): Choice<Value> => ({
-  label,
-  control: {kind: 'choice', options: values.map(titleOf)},
-  preset: titleOf(preset),
-  read: text => ({
-    value: values.find(value => titleOf(value) === text) ?? preset,
-  }),
-});
+): Choice<Value> => {
+  const options = values.map(titleOf);
+  return {
+    label,
+    control: {kind: 'choice', options},
+    preset: titleOf(preset),
+    read: title => ({value: values[options.indexOf(title)]}),
+  };
+};
 
 /** Its value is in seconds. */
 export const durationField = (

@@ -15,11 +15,11 @@ export const signed = (value: number, places = 1): string => {
   return digits === '0' ? digits : `${value < 0 ? '−' : '+'}${digits}`;
 };
 
+export const stopCount = (stops: number): string =>
+  say('figure.stops', {stops: Number(Math.abs(stops).toFixed(1))});
+
 export const signedStops = (stops: number): string =>
-  say('figure.stops', {
-    stops: signed(stops),
-    count: Math.abs(stops).toFixed(1),
-  });
+  signed(stops).replace(/[\d.]+/, stopCount(stops));
 
 export const length = (metres: number, units: Units): string =>
   formatLength(metres, units, metres < 10 ? 3 : metres < 100 ? 2 : 0);

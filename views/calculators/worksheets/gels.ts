@@ -8,7 +8,7 @@ import type {NumberRule} from '../../../core/input/rules';
 import {GELS} from '../../../data/gels';
 import type {GelMaker} from '../../../typings/gel';
 import {choiceField, numberField} from '../form/fields';
-import {signed, signedStops} from '../form/figures';
+import {signed, stopCount} from '../form/figures';
 import {
   present,
   worksheet,
@@ -36,7 +36,7 @@ const stackRows = (stack: GelStack, maker: GelMaker, sourceK: number) => {
       say('gels.lost'),
       stack.stopsLost === null
         ? say('gels.unpublished')
-        : signedStops(-stack.stopsLost),
+        : stopCount(stack.stopsLost),
     ],
   ]);
 };
@@ -62,6 +62,7 @@ export const gelsSheet: WorksheetMaker = ({numbers}) =>
         ],
         warnings: present([
           Math.abs(best.residual) > VISIBLE_MIREDS && say('gels.outOfReach'),
+          best.gels.some(gel => gel.mired * shift < 0) && say('gels.opposed'),
         ]),
         tables: shown.map(stack => ({
           title: say(stack === best ? 'gels.best' : 'gels.single'),
