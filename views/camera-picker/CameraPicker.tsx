@@ -5,6 +5,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Page} from '../../components/Page';
 import {ProLock} from '../../components/ProLock';
 import {RigWarnings} from '../../components/RigWarnings';
+import {SearchBar} from '../../components/SearchBar';
 import {Tag} from '../../components/Tag';
 import {findCamera} from '../../data/cameras/catalogue';
 import {useNavigator} from '../../helpers/navigation';
@@ -14,7 +15,6 @@ import type {ScreenProps} from '../../typings/screens';
 import {CameraList} from './CameraList';
 import {CompareBar} from './CompareBar';
 import {text} from './messages';
-import {SearchBar} from './SearchBar';
 import {useFormatChoice} from './useFormatChoice';
 
 export const CameraPicker = (target: ScreenProps['CameraPicker']) => {
@@ -89,7 +89,12 @@ export const CameraPicker = (target: ScreenProps['CameraPicker']) => {
           <CompareBar ticked={ticked} onCancel={() => setTicked(null)} />
         )
       }>
-      <SearchBar search={search} onChange={setSearch} />
+      <SearchBar
+        label={text('search.label')}
+        placeholder={text('search.placeholder')}
+        search={search}
+        onChange={setSearch}
+      />
       <CameraList
         search={search}
         header={ticked || search.trim() ? undefined : shortcuts}

@@ -24,7 +24,7 @@ const useSheet = themedSheet(colours => ({
     borderTopWidth: 1,
     borderColor: colours.rule,
   },
-  names: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  names: {flexGrow: 1, flexShrink: 1, flexBasis: 90},
 }));
 
 export const CompareBar = ({ticked, onCancel}: CompareBarProps) => {

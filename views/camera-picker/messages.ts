@@ -6,7 +6,6 @@ export const text = defineTexts('cameraPicker', {
   'bar.compare': 'Tick two cameras',
   'search.label': 'Search cameras',
   'search.placeholder': 'Search: alexa 35, fx3, s16',
-  'search.clear': 'Clear the search',
   'row.present': '{cameraName} · {modeLabel}',
   'row.custom': 'Custom gate',
   'row.compare': 'Compare two cameras',

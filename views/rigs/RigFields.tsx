@@ -74,6 +74,28 @@ export const RigFields = ({rig, form}: RigFieldsProps) => {
     <>
       <RigWarnings rig={rig} />
       <TextField name="name" label={text('field.name')} />
+      {/* High on the page, so that the keyboard does not cover what it reads. */}
+      <KitEntry
+        draft={kit}
+        submitted={form.submitCount > 0}
+        onChange={draft => form.setFieldValue('kit', draft)}
+      />
+      <View style={sheet.kitHeading}>
+        <Copy look="heading">
+          {text('kit.heading', {count: kit.lines.length})}
+        </Copy>
+        {kit.lines.length > 0 && (
+          <ActionButton
+            title={text('kit.clear')}
+            onPress={() => setLines([])}
+          />
+        )}
+      </View>
+      <LensLines
+        lines={kit.lines}
+        submitted={form.submitCount > 0}
+        onChange={setLines}
+      />
       <Caption label={text('field.camera')} hint={text('hint.camera')}>
         <Touchable
           onPress={() => open('CameraPicker', {rigId: rig.id})}
@@ -100,27 +122,6 @@ export const RigFields = ({rig, form}: RigFieldsProps) => {
           rule={SQUEEZE}
         />
       )}
-      <KitEntry
-        draft={kit}
-        submitted={form.submitCount > 0}
-        onChange={draft => form.setFieldValue('kit', draft)}
-      />
-      <View style={sheet.kitHeading}>
-        <Copy look="heading">
-          {text('kit.heading', {count: kit.lines.length})}
-        </Copy>
-        {kit.lines.length > 0 && (
-          <ActionButton
-            title={text('kit.clear')}
-            onPress={() => setLines([])}
-          />
-        )}
-      </View>
-      <LensLines
-        lines={kit.lines}
-        submitted={form.submitCount > 0}
-        onChange={setLines}
-      />
     </>
   );
 };

@@ -1,18 +1,16 @@
 import {GlyphButton} from '../../components/GlyphButton';
 import {ListRow} from '../../components/lists/ListRow';
 import {SwipeToDelete} from '../../components/lists/SwipeToDelete';
-import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
 import {ProLock} from '../../components/ProLock';
 import {RigWarnings} from '../../components/RigWarnings';
-import {Tag} from '../../components/Tag';
+import {useLimit} from '../../components/useLimit';
 import {LIMITS} from '../../core/limits';
 import {squeezeName} from '../../core/optics/lenses';
 import {resolveRig} from '../../helpers/activeSetup';
 import {useNavigator} from '../../helpers/navigation';
 import {useProGate} from '../../helpers/pro';
 import {useSend, useStored} from '../../helpers/state';
-import {noticeShown} from '../../store/notice';
 import {deleteRig, rigActivated, selectActiveRig} from '../../store/rigs';
 import type {Rig} from '../../typings/rig';
 import {text} from './messages';
@@ -37,15 +35,10 @@ export const Rigs = () => {
   const rigs = useStored(state => state.rigs.items);
   const active = useStored(selectActiveRig);
 
+  const withRoom = useLimit(rigs.length, LIMITS.rigs);
   const add = () =>
     withPro('moreRigs', () =>
-      rigs.length < LIMITS.rigs
-        ? open('CameraPicker', {newRig: true})
-        : send(
-            noticeShown({
-              text: commonText('limit.reached', {max: LIMITS.rigs}),
-            }),
-          ),
+      withRoom(() => open('CameraPicker', {newRig: true})),
     );
 
   return (
@@ -65,9 +58,6 @@ export const Rigs = () => {
               title={name}
               detail={detailOf(rig)}
               selected={rig === active}
-              badge={
-                rig === active && <Tag text={text('tag.active')} look="amber" />
-              }
               controls={
                 <GlyphButton
                   glyph="create-outline"

@@ -5,7 +5,6 @@ export const text = defineTexts('rigs', {
   'bar.editor': 'Edit rig',
   'action.add': 'Add a rig',
   'action.edit': 'Edit {name}',
-  'tag.active': 'Active',
   'detail.retired': 'No longer in the camera list; using its saved gate',
   'detail.format': '{cameraName} · {modeLabel}',
   'detail.lenses':

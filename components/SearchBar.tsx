@@ -1,13 +1,18 @@
 import {TextInput, View} from 'react-native';
-import {Glyph} from '../../components/Glyph';
-import {GlyphButton} from '../../components/GlyphButton';
-import {GUTTER, themedSheet, useColours} from '../../helpers/colours';
-import {text} from './messages';
+import {GUTTER, themedSheet, useColours} from '../helpers/colours';
+import {defineTexts} from '../helpers/texts';
+import {Glyph} from './Glyph';
+import {GlyphButton} from './GlyphButton';
 
 interface SearchBarProps {
   search: string;
+  label: string;
+  placeholder: string;
   onChange: (search: string) => void;
+  onSubmit?: () => void;
 }
+
+const text = defineTexts('search', {clear: 'Clear the search'});
 
 const useSheet = themedSheet(colours => ({
   bar: {
@@ -27,18 +32,25 @@ const useSheet = themedSheet(colours => ({
   },
 }));
 
-export const SearchBar = ({search, onChange}: SearchBarProps) => {
+export const SearchBar = ({
+  search,
+  label,
+  placeholder,
+  onChange,
+  onSubmit,
+}: SearchBarProps) => {
   const sheet = useSheet();
   const {muted} = useColours();
   return (
     <View style={sheet.bar}>
       <Glyph name="search" colour={muted} />
       <TextInput
-        aria-label={text('search.label')}
-        placeholder={text('search.placeholder')}
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={muted}
         value={search}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -48,7 +60,7 @@ export const SearchBar = ({search, onChange}: SearchBarProps) => {
       {!!search && (
         <GlyphButton
           glyph="close"
-          label={text('search.clear')}
+          label={text('clear')}
           onPress={() => onChange('')}
         />
       )}
