@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {fitFigure} from '../../core/log/fitFigure';
 import {FIXED} from '../../helpers/colours';
+import {useMeasure} from '../../helpers/measure';
 
 interface SlateFigureProps {
   value: string;
@@ -24,12 +24,13 @@ export const SlateFigure = ({
   value,
   colour = FIXED.onBar,
 }: SlateFigureProps) => {
-  const [room, setRoom] = useState({width: 0, height: 0});
-  const {fontSize, lineHeight, lines} = fitFigure(value, room);
+  const [room, onLayout] = useMeasure();
+  const {fontSize, lineHeight, lines} = fitFigure(
+    value,
+    room ?? {width: 0, height: 0},
+  );
   return (
-    <View
-      style={sheet.room}
-      onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
+    <View style={sheet.room} onLayout={onLayout}>
       <View style={[StyleSheet.absoluteFill, sheet.centred]}>
         <Text
           allowFontScaling={false}

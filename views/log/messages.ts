@@ -32,7 +32,7 @@ export const text = defineTexts('log', {
   'action.useRig': 'Use {camera}, {lens}',
   'action.circle': 'Circle scene {scene}, take {take}',
   'action.clear': 'Delete all takes',
-  'take.name': 'Scene {scene}, take {take}',
+  'take.name': 'Scene {scene}, take\u00a0{take}',
   'take.fps': '{fps} fps',
   'take.deleted': 'Scene {scene}, take {take} deleted',
   'count.takes':
