@@ -1,5 +1,9 @@
-import {useEffect, useMemo} from 'react';
-import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
+import {useEffect, useMemo, useRef} from 'react';
+import {
+  Gesture,
+  type ComposedGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import {useDevice} from '../../helpers/device';
 import {useLatest} from '../../helpers/latest';
 import type {LensControls} from '../../helpers/lensSelection';
@@ -10,6 +14,9 @@ const HOLD_MS = 450;
 const TAP_SLOP = 12;
 const WHEEL_REST_MS = 300;
 
+const spanBetween = ({allTouches: [a, b]}: GestureTouchEvent): number =>
+  b ? Math.hypot(a.absoluteX - b.absoluteX, a.absoluteY - b.absoluteY) : 0;
+
 /** Tap, hold and pinch on the picture. A mouse wheel pinches too. */
 export const usePictureGestures = (
   {pinchBy, release}: LensControls,
@@ -18,8 +25,27 @@ export const usePictureGestures = (
 ): ComposedGesture => {
   const {system} = useDevice();
   const showing = useOnShow();
-  const tap = useLatest(({x, y}: Point) => onTap({x, y}));
-  const hold = useLatest(({x, y}: Point) => onHold?.({x, y}));
+  const fingers = useRef({span: 0, two: false}).current;
+  // Two resting fingers are a pinch that has not moved yet.
+  const tap = useLatest(({x, y}: Point) => fingers.two || onTap({x, y}));
+  const hold = useLatest(({x, y}: Point) => fingers.two || onHold?.({x, y}));
+
+  // The span is measured here, since the gesture's own scale drops a whole step's travel before it starts.
+  const down = useLatest((touches: GestureTouchEvent) => {
+    fingers.span = spanBetween(touches);
+    fingers.two = touches.numberOfTouches > 1;
+  });
+  const move = useLatest((touches: GestureTouchEvent) => {
+    const last = fingers.span;
+    fingers.span = spanBetween(touches);
+    if (last && fingers.span) {
+      pinchBy(fingers.span / last);
+    }
+  });
+  const up = useLatest(() => {
+    fingers.span = 0;
+    release();
+  });
 
   useEffect(() => {
     if (!showing) {
@@ -37,34 +63,27 @@ export const usePictureGestures = (
     };
   }, [system, showing, pinchBy, release]);
 
-  return useMemo(() => {
-    let fingers = 0;
-    const count = ({numberOfTouches}: {numberOfTouches: number}) => {
-      fingers = Math.max(fingers, numberOfTouches);
-    };
-    // Two resting fingers are a pinch that has not moved yet.
-    const withOneFinger = (act: (point: Point) => void) => (point: Point) =>
-      fingers < 2 && act(point);
-    return Gesture.Race(
-      Gesture.Pinch()
-        .withTestId('pinch')
-        .runOnJS(true)
-        .onTouchesDown(event => {
-          fingers = event.numberOfTouches === 1 ? 1 : fingers;
-          count(event);
-        })
-        .onChange(({scaleChange}) => scaleChange > 0 && pinchBy(scaleChange))
-        .onFinalize(release),
-      Gesture.LongPress()
-        .withTestId('hold')
-        .runOnJS(true)
-        .minDuration(HOLD_MS)
-        .onStart(withOneFinger(hold)),
-      Gesture.Tap()
-        .withTestId('tap')
-        .runOnJS(true)
-        .maxDistance(TAP_SLOP)
-        .onStart(withOneFinger(tap)),
-    );
-  }, [pinchBy, release, tap, hold]);
+  return useMemo(
+    () =>
+      Gesture.Race(
+        Gesture.Pinch()
+          .withTestId('pinch')
+          .runOnJS(true)
+          .onTouchesDown(down)
+          .onTouchesMove(move)
+          .onTouchesUp(up)
+          .onFinalize(up),
+        Gesture.LongPress()
+          .withTestId('hold')
+          .runOnJS(true)
+          .minDuration(HOLD_MS)
+          .onStart(hold),
+        Gesture.Tap()
+          .withTestId('tap')
+          .runOnJS(true)
+          .maxDistance(TAP_SLOP)
+          .onStart(tap),
+      ),
+    [down, move, up, tap, hold],
+  );
 };

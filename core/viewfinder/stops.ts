@@ -34,7 +34,9 @@ export const stopOf = (rig: RigOptics, {lensId, focalMm}: LensChoice): Stop =>
 
 /** By width of view, so that a 50 mm 2× stands beside a spherical 25 mm. */
 export const widestFirst = (a: Stop, b: Stop): number =>
-  a.focalMm / a.squeeze - b.focalMm / b.squeeze || a.focalMm - b.focalMm;
+  a.focalMm / a.squeeze - b.focalMm / b.squeeze ||
+  a.focalMm - b.focalMm ||
+  Number(a.key > b.key) - Number(a.key < b.key);
 
 /** Every prime, and both ends of every zoom, widest first. */
 export const kitStops = (rig: RigOptics): Stop[] =>

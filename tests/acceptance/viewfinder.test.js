@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {launch, press, type} from '../support/app';
 import {drawn, readout} from '../support/finder';
 
@@ -11,7 +11,7 @@ const lookThrough = async focal => {
 test('check 3: Anamorphic gate', async () => {
   await launch({camera: 'ALEXA 35', mode: '4K 16:9', lenses: '40, 40 1x'});
   await press(/Change camera and mode/);
-  await press(/^ALEXA 35(?! X)/);
+  fireEvent.press(screen.getAllByText('ALEXA 35')[0]);
   await press(/^3\.3K 6:5/);
 
   await press('40 mm');

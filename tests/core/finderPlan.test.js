@@ -1,29 +1,60 @@
 import fc from 'fast-check';
 import {pointOnFeed} from '../../core/viewfinder/phoneLens';
 import {planFinder} from '../../core/viewfinder/plan';
-import {anyScene, anyView, choiceOf, NO_LINES, phoneLens, rigOf, WORDS} from '../support/scenes';
+import {
+  anyScene,
+  anyView,
+  choiceOf,
+  NO_LINES,
+  phoneLens,
+  rigOf,
+  WORDS,
+} from '../support/scenes';
 
 const TRIPLE = [phoneLens(106), phoneLens(70), phoneLens(26)];
 
 const planOf = (rig, {lines, ...view} = {}) =>
   planFinder(
-    {rig, choice: choiceOf(rig.lenses[0]), lines: {...NO_LINES, ...lines}, compare: false},
-    {picture: {width: 640, height: 300}, phoneLenses: TRIPLE, upright: false, words: WORDS, ...view},
+    {
+      rig,
+      choice: choiceOf(rig.lenses[0]),
+      lines: {...NO_LINES, ...lines},
+      compare: false,
+    },
+    {
+      picture: {width: 640, height: 300},
+      phoneLenses: TRIPLE,
+      upright: false,
+      words: WORDS,
+      ...view,
+    },
   );
 
 /** Half-angle tangents across and down, by similar triangles. */
 const gateTangents = ({rig, choice}) => {
-  const squeeze = rig.lenses.find(({id}) => id === choice.lensId).squeeze ?? rig.squeeze;
-  return [(rig.sensorWmm * squeeze) / 2 / choice.focalMm, rig.sensorHmm / 2 / choice.focalMm];
+  const squeeze =
+    rig.lenses.find(({id}) => id === choice.lensId).squeeze ?? rig.squeeze;
+  return [
+    (rig.sensorWmm * squeeze) / 2 / choice.focalMm,
+    rig.sensorHmm / 2 / choice.focalMm,
+  ];
 };
 
-const phoneTangents = ({tangent, aspect}, upright) => (upright ? [tangent / aspect, tangent] : [tangent, tangent / aspect]);
+const phoneTangents = ({tangent, aspect}, upright) =>
+  upright ? [tangent / aspect, tangent] : [tangent, tangent / aspect];
 
 const sees = (lens, scene, {upright}, zoom = 1) =>
-  phoneTangents(lens, upright).every((tangent, axis) => tangent / zoom >= gateTangents(scene)[axis] * (1 - 1e-9));
+  phoneTangents(lens, upright).every(
+    (tangent, axis) => tangent / zoom >= gateTangents(scene)[axis] * (1 - 1e-9),
+  );
 
 const forAnyPlan = check =>
-  fc.assert(fc.property(anyScene(false), anyView, (scene, view) => check(planFinder(scene, view), scene, view)), {numRuns: 1000});
+  fc.assert(
+    fc.property(anyScene(false), anyView, (scene, view) =>
+      check(planFinder(scene, view), scene, view),
+    ),
+    {numRuns: 1000},
+  );
 
 test('the gate is centred, unstretched and at the scale of the feed', () => {
   forAnyPlan(({lines: {gate}, scale}, scene, {picture}) => {
@@ -44,10 +75,16 @@ test('the gate, or with Fill the main frame, just fits the picture', () => {
 
 test('it warns exactly when no phone lens covers the gate, and names the widest lens that fits', () => {
   forAnyPlan(({tooWide}, scene, view) => {
-    const fits = focalMm => view.phoneLenses.some(lens => sees(lens, {...scene, choice: {...scene.choice, focalMm}}, view));
+    const fits = focalMm =>
+      view.phoneLenses.some(lens =>
+        sees(lens, {...scene, choice: {...scene.choice, focalMm}}, view),
+      );
     expect(!!tooWide).toBe(!fits(scene.choice.focalMm));
     if (tooWide) {
-      expect([fits(tooWide.widestMm), fits(tooWide.widestMm - 1)]).toEqual([true, false]);
+      expect([fits(tooWide.widestMm), fits(tooWide.widestMm - 1)]).toEqual([
+        true,
+        false,
+      ]);
     }
   });
 });
@@ -66,9 +103,14 @@ test.each([
   // Upright, the 70° lens shows only 55.4° across.
   [21, true, '106°'],
   [62, false, '26°'],
-])('%s mm on a 28.25 mm gate, upright %s, takes the %s lens', (focalMm, upright, id) => {
-  expect(planOf(rigOf(28.25, 18.17, [focalMm]), {upright}).request.lens.id).toBe(id);
-});
+])(
+  '%s mm on a 28.25 mm gate, upright %s, takes the %s lens',
+  (focalMm, upright, id) => {
+    expect(
+      planOf(rigOf(28.25, 18.17, [focalMm]), {upright}).request.lens.id,
+    ).toBe(id);
+  },
+);
 
 test('a tall gate is judged by its height', () => {
   // Both fit the 26° lens across. Its height is 19.6°, which a 48 mm passes at 20.0°.
@@ -84,15 +126,22 @@ test('too wide keeps true scale and clips to what the phone sees', () => {
 });
 
 test('frame lines fit the desqueezed gate, and near twins share a label', () => {
-  const {lines} = planOf(rigOf(20.22, 16.95, [50], 2), {lines: {ratios: [2.39, 16 / 9, 1.78]}});
+  const {lines} = planOf(rigOf(20.22, 16.95, [50], 2), {
+    lines: {ratios: [2.39, 16 / 9, 1.78]},
+  });
   expect(lines.main.width / lines.main.height).toBeCloseTo(2.39, 6);
   expect(lines.main.width).toBeCloseTo(lines.gate.width, 6);
   expect(lines.others[0].height).toBeCloseTo(lines.gate.height, 6);
-  expect(lines.plates.map(({text}) => text)).toEqual(['2.39 · Gate', '16:9 · 1.78']);
+  expect(lines.plates.map(({text}) => text)).toEqual([
+    '2.39 · Gate',
+    '16:9 · 1.78',
+  ]);
 });
 
 test('protection is the full fit around an extracted frame', () => {
-  const {lines} = planOf(rigOf(27.99, 19.22, [40]), {lines: {ratios: [1.85], extractionPct: 90}});
+  const {lines} = planOf(rigOf(27.99, 19.22, [40]), {
+    lines: {ratios: [1.85], extractionPct: 90},
+  });
   expect(lines.protection.width).toBeCloseTo(lines.gate.width, 6);
   expect(lines.main.width / lines.protection.width).toBeCloseTo(0.9, 9);
 });

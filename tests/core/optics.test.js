@@ -1,5 +1,9 @@
 import {extract, fitRatio} from '../../core/optics/framing';
-import {angleAcross, fieldOf, fullFrameEquivalent} from '../../core/optics/gate';
+import {
+  angleAcross,
+  fieldOf,
+  fullFrameEquivalent,
+} from '../../core/optics/gate';
 import {chooseFocal, squeezeInForce} from '../../core/optics/lenses';
 import {formatLength} from '../../core/units/length';
 
@@ -33,8 +37,16 @@ test.each([
 });
 
 test('a typed length takes a prime, then a zoom, then no lens', () => {
-  const kit = [{id: 'zoom', focalMm: 24, longEndMm: 290}, {id: 'own', focalMm: 50, squeeze: 2}, {id: 'prime', focalMm: 50}];
-  expect([50, 60, 12].map(mm => chooseFocal(kit, mm).lensId)).toEqual(['prime', 'zoom', null]);
+  const kit = [
+    {id: 'zoom', focalMm: 24, longEndMm: 290},
+    {id: 'own', focalMm: 50, squeeze: 2},
+    {id: 'prime', focalMm: 50},
+  ];
+  expect([50, 60, 12].map(mm => chooseFocal(kit, mm).lensId)).toEqual([
+    'prime',
+    'zoom',
+    null,
+  ]);
 });
 
 test('inches that round up carry into feet', () => {

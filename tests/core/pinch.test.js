@@ -7,13 +7,19 @@ const ZOOM = {focalMm: 24, longEndMm: 290};
 
 const pinchFrom = (lenses, lens, focalMm, onZoom = true) => {
   const rig = rigOf(24, 18, lenses);
-  const follow = followPinch(kitStops(rig), stopOf(rig, {lensId: `lens${lens}`, focalMm}), onZoom);
+  const follow = followPinch(
+    kitStops(rig),
+    stopOf(rig, {lensId: `lens${lens}`, focalMm}),
+    onZoom,
+  );
   return factor => follow(factor).choice.focalMm;
 };
 
 test('spreading goes one prime longer for each 18%', () => {
   const spread = pinchFrom([18, 25, 35, 50, 135], 0, 18);
-  expect([1.05, 1.18 / 1.05, 1.18, 1.18 ** 2, 1 / 1.18].map(spread)).toEqual([18, 25, 35, 135, 50]);
+  expect([1.05, 1.18 / 1.05, 1.18, 1.18 ** 2, 1 / 1.18].map(spread)).toEqual([
+    18, 25, 35, 135, 50,
+  ]);
 });
 
 test('a tremor at the switching point does not switch back', () => {
@@ -28,7 +34,9 @@ test('turning back from beyond the end of the kit answers at once', () => {
 
 test('a zoom follows the fingers through its range, past the primes inside it', () => {
   const spread = pinchFrom([18, 35, 50, ZOOM], 3, 24);
-  expect([1.25, 1.5, 2, 10, 1 / 2, 24 / 145, 1 / 1.18].map(spread)).toEqual([30, 45, 90, 290, 145, 24, 18]);
+  expect([1.25, 1.5, 2, 10, 1 / 2, 24 / 145, 1 / 1.18].map(spread)).toEqual([
+    30, 45, 90, 290, 145, 24, 18,
+  ]);
 });
 
 test('from a prime, a pinch steps over the primes inside a zoom', () => {
@@ -41,11 +49,18 @@ test('a slow spread reaches every lens of any kit, and rests only on lengths tha
     fc.property(anyRig, rig => {
       const stops = kitStops(rig);
       const follow = followPinch(stops, stops[0], false);
-      const choices = [stops[0], ...Array.from({length: 1500}, () => follow(1.04).choice)];
-      expect(new Set(choices.map(({lensId}) => lensId))).toEqual(new Set(rig.lenses.map(({id}) => id)));
+      const choices = [
+        stops[0],
+        ...Array.from({length: 1500}, () => follow(1.04).choice),
+      ];
+      expect(new Set(choices.map(({lensId}) => lensId))).toEqual(
+        new Set(rig.lenses.map(({id}) => id)),
+      );
       const outside = choices.filter(({lensId, focalMm}) => {
         const lens = rig.lenses.find(({id}) => id === lensId);
-        return focalMm < lens.focalMm || focalMm > (lens.longEndMm ?? lens.focalMm);
+        return (
+          focalMm < lens.focalMm || focalMm > (lens.longEndMm ?? lens.focalMm)
+        );
       });
       expect(outside).toEqual([]);
     }),

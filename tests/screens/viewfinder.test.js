@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {fakeDevice} from '../fakes/device';
 import {launch, layOut, press, relaunch, settle, type} from '../support/app';
-import {drawn, gesture, readout} from '../support/finder';
+import {drawn, gesture, pinch, readout} from '../support/finder';
 
 const MIDDLE = {x: 195, y: 250};
 
@@ -10,9 +10,11 @@ const turnTo = async ([width, height], picture) => {
   act(() => Dimensions.set({window: {width, height}, screen: {width, height}}));
   await layOut({'camera-screen': [width, height], picture});
 };
-afterEach(() => {
-  screen.unmount();
-  Dimensions.set({window: {width: 390, height: 844}, screen: {width: 390, height: 844}});
+beforeEach(() => {
+  Dimensions.set({
+    window: {width: 390, height: 844},
+    screen: {width: 390, height: 844},
+  });
 });
 
 const withCamera = settings => {
@@ -44,7 +46,11 @@ describe('the camera', () => {
 
   test('stops with the sensors while hidden, and the screen may then sleep', async () => {
     const {device} = await launch();
-    const running = () => [!!device.camera.feed, device.motion.watchers, device.system.seen.awake];
+    const running = () => [
+      !!device.camera.feed,
+      device.motion.watchers,
+      device.system.seen.awake,
+    ];
     expect(running()).toEqual([true, 1, 1]);
     await press('Kit');
     expect(running()).toEqual([false, 0, 0]);
@@ -59,7 +65,10 @@ describe('the camera', () => {
     expect(device.camera.feed.lensId).toBe('ultra');
     await turnTo([844, 390], [640, 300]);
     expect(device.camera.feed.lensId).toBe('main');
-    expect(device.camera.feed.width / device.camera.feed.height).toBeCloseTo(4 / 3, 6);
+    expect(device.camera.feed.width / device.camera.feed.height).toBeCloseTo(
+      4 / 3,
+      6,
+    );
     expect(device.camera.mounts).toBe(1);
   });
 
@@ -83,15 +92,22 @@ describe('focus', () => {
   test('a hold locks at its point on the zoomed feed, and a tap releases', async () => {
     const {device} = await launch({lenses: '200'});
     const gate = drawn('gate');
-    await gesture('hold', {x: gate.x + gate.width, y: MIDDLE.y});
+    const edge = {x: gate.x + gate.width, y: MIDDLE.y};
+    await gesture('hold', edge, edge);
     const {zoom} = device.camera.feed;
     expect(zoom).toBeGreaterThan(1);
     const feedHalfWidth = (Math.tan((13 * Math.PI) / 180) * 0.75) / zoom;
-    expect(device.camera.focused.point.x).toBeCloseTo(0.5 + 27.99 / 400 / feedHalfWidth / 2, 6);
+    expect(device.camera.focused.point.x).toBeCloseTo(
+      0.5 + 27.99 / 400 / feedHalfWidth / 2,
+      6,
+    );
     expect(screen.getByText('AE/AF LOCK')).toBeVisible();
 
-    await gesture('tap', MIDDLE);
-    expect(device.camera.focused).toEqual({point: {x: 0.5, y: 0.5}, lock: false});
+    await gesture('tap', MIDDLE, MIDDLE);
+    expect(device.camera.focused).toEqual({
+      point: {x: 0.5, y: 0.5},
+      lock: false,
+    });
     expect(screen.queryByText('AE/AF LOCK')).toBeNull();
   });
 
@@ -128,7 +144,9 @@ describe('a typed focal length', () => {
     await relaunch(app);
     await press('Compare');
     expect(readout('lens')).toHaveTextContent(/^27\.5 mm/);
-    expect(drawn('lens-frame-25').width / drawn('lens-frame-27.5').width).toBeCloseTo(1.1, 6);
+    expect(
+      drawn('lens-frame-25').width / drawn('lens-frame-27.5').width,
+    ).toBeCloseTo(1.1, 6);
   });
 });
 
@@ -162,16 +180,32 @@ test('the frame’s size follows a typed distance', async () => {
 test('a screen reader steps the dial through every lens', async () => {
   await launch({lenses: '18 35 50-100'});
   const heard = [];
-  for (const actionName of ['decrement', 'decrement', 'increment', 'increment', 'increment', 'increment']) {
-    fireEvent(screen.getByLabelText('Focal length'), 'accessibilityAction', {nativeEvent: {actionName}});
+  for (const actionName of [
+    'decrement',
+    'decrement',
+    'increment',
+    'increment',
+    'increment',
+    'increment',
+  ]) {
+    fireEvent(screen.getByLabelText('Focal length'), 'accessibilityAction', {
+      nativeEvent: {actionName},
+    });
     heard.push(screen.getByLabelText('Focal length').props['aria-valuetext']);
   }
-  expect(heard).toEqual(['18 mm', '18 mm', '35 mm', '50 mm', '100 mm', '100 mm']);
+  expect(heard).toEqual([
+    '18 mm',
+    '18 mm',
+    '35 mm',
+    '50 mm',
+    '100 mm',
+    '100 mm',
+  ]);
 });
 
 test('a pinch ticks once for each lens', async () => {
   const {device} = await launch({lenses: '35 50 75 100'});
-  await gesture('pinch', {scale: 1}, {scale: 1.05}, {scale: 1.2}, {scale: 1.25}, {scale: 1.4});
+  await pinch(100, 105, 120, 125, 140);
   expect(readout('lens')).toHaveTextContent(/^75 mm/);
   expect(device.system.seen.ticks).toBe(2);
 });

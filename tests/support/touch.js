@@ -1,6 +1,9 @@
 const FRAME_MS = 16;
 
-const middleOf = ({x, y, width, height}) => ({x: x + width / 2, y: y + height / 2});
+const middleOf = ({x, y, width, height}) => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});
 
 const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 
@@ -8,7 +11,10 @@ const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 const fingersOn = async page => {
   const session = await page.context().newCDPSession(page);
   const send = (type, points) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints: points.map((point, id) => ({...point, id}))});
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({...point, id})),
+    });
 
   /** `at(progress)` places the fingers, from 0 to 1. With `lift: false` they stay down. */
   const stroke = async (at, {steps = 12, lift = true} = {}) => {
@@ -34,10 +40,23 @@ const fingersOn = async page => {
       await until();
       await send('touchEnd', []);
     },
-    drag: (from, by, options) => stroke(progress => [{x: from.x + by.x * progress, y: from.y + by.y * progress}], options),
+    drag: (from, by, options) =>
+      stroke(
+        progress => [
+          {x: from.x + by.x * progress, y: from.y + by.y * progress},
+        ],
+        options,
+      ),
     /** Two fingers about a point, from one span to another. */
     pinch: ({x, y}, from, to, options) =>
-      stroke(progress => [-1, 1].map(side => ({x: x + (side * from * (to / from) ** progress) / 2, y})), options),
+      stroke(
+        progress =>
+          [-1, 1].map(side => ({
+            x: x + (side * from * (to / from) ** progress) / 2,
+            y,
+          })),
+        options,
+      ),
   };
 };
 
