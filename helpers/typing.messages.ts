@@ -20,5 +20,6 @@ export const typingText = defineTexts('typing', {
   'kit.squeezeOutOfRange': '“{text}”: a squeeze is 1× to 2×.',
   'kit.squeezeWithoutLens':
     '“{text}” needs a lens just before it, as in 50 2x.',
+  'kit.tooLong': '“{text}…” is too long to be a list of lenses.',
   'kit.zoomBackwards': '“{text}”: type the short end of a zoom first.',
 });

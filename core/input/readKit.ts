@@ -7,12 +7,16 @@ export type KitProblem =
   | {problem: 'focalOutOfRange'; text: string}
   | {problem: 'squeezeOutOfRange'; text: string}
   | {problem: 'squeezeWithoutLens'; text: string}
+  | {problem: 'tooLong'; text: string}
   | {problem: 'zoomBackwards'; text: string};
 
 export type KitReading = {problem?: undefined; lenses: LensSpec[]} | KitProblem;
 
 // In a kit a comma always separates lenses, so the point is the only decimal mark.
 const KIT_HABITS: TypingHabits = {decimalMark: '.', units: 'metric'};
+
+// Room for a full rig of zooms, each with a squeeze.
+const LONGEST_KIT = 2000;
 
 const splitWords = (typed: string): string[] =>
   tidyTyping(typed)
@@ -44,6 +48,9 @@ const readLens = (text: string): LensSpec | KitProblem => {
 
 /** Reads a kit such as `18 25, 35mm 50 2x, 24-290`. A squeeze binds to the lens just before it. */
 export const readKit = (typed: string): KitReading => {
+  if (typed.length > LONGEST_KIT) {
+    return {problem: 'tooLong', text: typed};
+  }
   const lenses: LensSpec[] = [];
   for (const text of splitWords(typed)) {
     if (!text.endsWith('x')) {

@@ -54,6 +54,10 @@ test.each([
   expect(readKit(typed)).toEqual({problem, text});
 });
 
+test('a pasted document is refused without being read', () => {
+  expect(readKit('50 '.repeat(1e6)).problem).toBe('tooLong');
+});
+
 test('any kit reads back from its own names', () => {
   const hundredths = (min, max) => fc.integer({min, max}).map(n => n / 100);
   const lens = fc.record(

@@ -37,6 +37,18 @@ test('the first release’s data opens whole, on one launch and the next', async
   }
 });
 
+test('the fixture has every slice and field that is stored', async () => {
+  const disk = new Map();
+  await stateFrom(disk);
+  const namesIn = texts =>
+    [...texts]
+      .flatMap(([key, text]) =>
+        Object.keys(JSON.parse(text).fields).map(field => `${key} ${field}`),
+      )
+      .sort();
+  expect(namesIn(releasedDisk())).toEqual(namesIn(disk));
+});
+
 test('it opens whole from a full disk', async () => {
   expectWhole(await stateFrom(releasedDisk(), {setItem: refuse}));
 });
