@@ -1,7 +1,7 @@
 import Smpte from 'smpte-timecode';
 import type {TimecodeRate} from './rates';
 
-export interface Label {
+interface TimecodeLabel {
   hours: number;
   minutes: number;
   seconds: number;
@@ -10,16 +10,20 @@ export interface Label {
 
 // The library converts between labels and counts. Its sums and clock times use a
 // rounded rate (23.98), so the wrap at 24 hours and real time are worked out here.
-const convert = (value: number | Label, {base, skipped}: TimecodeRate) =>
-  Smpte(value, skipped ? [base * 1000, 1001] : [base, 1], skipped > 0);
+const convert = (
+  value: number | TimecodeLabel,
+  {base, skipped}: TimecodeRate,
+) => Smpte(value, skipped ? [base * 1000, 1001] : [base, 1], skipped > 0);
 
 /** Whether drop-frame counting passes over this label. */
-export const isSkipped = (label: Label, rate: TimecodeRate): boolean =>
+export const isSkipped = (label: TimecodeLabel, rate: TimecodeRate): boolean =>
   label.seconds === 0 && label.minutes % 10 > 0 && label.frames < rate.skipped;
 
 /** Frames since 00:00:00:00. The label must exist at this rate. */
-export const framesOfLabel = (label: Label, rate: TimecodeRate): number =>
-  convert(label, rate).frameCount;
+export const framesOfLabel = (
+  label: TimecodeLabel,
+  rate: TimecodeRate,
+): number => convert(label, rate).frameCount;
 
 export const framesInDay = ({base, skipped}: TimecodeRate): number =>
   24 * (3600 * base - 54 * skipped);

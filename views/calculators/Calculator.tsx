@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Explainer} from '../../components/Explainer';
 import {Page} from '../../components/Page';
 import {useActiveSetup} from '../../helpers/activeSetup';
@@ -27,8 +27,14 @@ export const Calculator = ({calculatorId}: ScreenProps['Calculator']) => {
 
   const title = say(`title.${id}`);
   const pickCamera = () => open('CameraPicker', {});
-  const enter = ({name, field}: Line, text: string) =>
-    setEntries(before => ({...before, [name]: {text, replaces: field.preset}}));
+  const enter = useCallback(
+    ({name, field}: Line, text: string) =>
+      setEntries(before => ({
+        ...before,
+        [name]: {text, replaces: field.preset},
+      })),
+    [],
+  );
 
   if (pro && !isPro) {
     return (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chips} from '../../components/forms/Chips';
 import {NumberLine} from '../../components/forms/NumberLine';
@@ -80,7 +81,7 @@ const FieldControl = ({line, onEnter, onChooseFormat}: FieldLineProps) => {
   }
 };
 
-export const FieldLine = (props: FieldLineProps) => {
+const PlacedField = (props: FieldLineProps) => {
   const {heading, control} = props.line.field;
   const {fontScale} = useWindowDimensions();
   const typed = control.kind === 'number' || control.kind === 'marks';
@@ -97,3 +98,12 @@ export const FieldLine = (props: FieldLineProps) => {
     </>
   );
 };
+
+const looks = ({line: {field, text, echo, error}}: FieldLineProps) =>
+  JSON.stringify([field, text, echo, error]);
+
+/** A keystroke rebuilds every line, and only those that look different are drawn again. The handlers must be stable. */
+export const FieldLine = memo(
+  PlacedField,
+  (before, after) => looks(before) === looks(after),
+);

@@ -19,9 +19,9 @@ const anySurroundings = fc
     fc.oneof(
       anySetup,
       fc.constantFrom(
-        {gate: [1, 1]},
-        {gate: [300, 1]},
-        {gate: [1, 300]},
+        {gate: [0.5, 0.5]},
+        {gate: [300, 0.5]},
+        {gate: [0.5, 300]},
         {gate: [300, 300]},
       ),
     ),

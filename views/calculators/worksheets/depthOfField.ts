@@ -15,7 +15,7 @@ import {
 } from '../form/worksheet';
 import {calculatorText as say} from '../messages';
 
-const COC: NumberRule = {kind: 'plain', min: 0.0005, max: 0.5, unit: ['mm']};
+const COC: NumberRule = {kind: 'plain', min: 0.0004, max: 0.5, unit: ['mm']};
 
 /** Shows four places, and works with the unrounded figure until it is edited. */
 const cocField = ({numbers, setup}: Surroundings): Field<number> => {
