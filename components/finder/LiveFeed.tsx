@@ -22,7 +22,7 @@ interface LiveFeedProps {
 }
 
 const sheet = StyleSheet.create({
-  feed: {position: 'absolute', pointerEvents: 'none'},
+  feed: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
   blind: {backgroundColor: FIXED.bar},
 });
 
@@ -32,7 +32,8 @@ export const LiveFeed = memo(
     const {Feed} = useDevice().camera;
     const {running, feed, onFeed, onError} = camera;
     const field = feedField(feed ?? {lens, zoom}, upright);
-    const long = Math.round(Math.max(picture.width, picture.height));
+    // A multiple of 16 gives 4:3 and 16:9 streams whole sides.
+    const long = 16 * Math.ceil(Math.max(picture.width, picture.height) / 16);
     const shape = feedField(
       {lens: {...(feed?.lens ?? lens), tangent: 0.5}, zoom: 1},
       upright,
@@ -57,11 +58,14 @@ export const LiveFeed = memo(
         style={[
           sheet.feed,
           {
-            left: x,
-            top: y,
             width,
             height,
-            transform: [{scale: (scale * field.width) / width}],
+            // Layout snaps to pixels, and the picture's scale would magnify the error.
+            transform: [
+              {translateX: x},
+              {translateY: y},
+              {scale: (scale * field.width) / width},
+            ],
           },
         ]}>
         {stream}
