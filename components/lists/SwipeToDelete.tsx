@@ -9,11 +9,15 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
+// Drawer would merge a row's buttons into one for a screen reader. Its types omit this prop.
+const OPEN_TO_READERS: object = {accessible: false};
+
 /** A shortcut only: the row's editor must offer Delete too. */
 export const SwipeToDelete = ({onDelete, children}: SwipeToDeleteProps) => (
   // Drawer's root is `flex: 1`, which collapses unless something sizes it by its content.
   <View>
     <Drawer
+{...OPEN_TO_READERS}
       rightItems={[
         {
           text: commonText('action.delete'),

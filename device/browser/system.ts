@@ -28,5 +28,6 @@ export const browserSystem: SystemPort = {
   },
   keepAwake: () => nothing,
   hapticTick: nothing,
-  openSettings: nothing,
+  // The browser asks for the camera again on a reload.
+  openSettings: () => location.reload(),
 };
