@@ -15,8 +15,14 @@ const TRANSPILE = [
   'suncalc',
 ];
 
+// Metro and Vite handle import() themselves.
+const DYNAMIC_IMPORT = [
+  '@babel/plugin-transform-dynamic-import',
+  '@babel/plugin-transform-modules-commonjs',
+];
+
 const common = {
-  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transform: {'\\.(m?js|tsx?)$': ['babel-jest', {plugins: DYNAMIC_IMPORT}]},
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILE.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -17,7 +17,7 @@ export const SwipeToDelete = ({onDelete, children}: SwipeToDeleteProps) => (
   // Drawer's root is `flex: 1`, which collapses unless something sizes it by its content.
   <View>
     <Drawer
-{...OPEN_TO_READERS}
+      {...OPEN_TO_READERS}
       rightItems={[
         {
           text: commonText('action.delete'),

@@ -1,8 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launch, press, relaunch} from '../support/app';
 
-jest.mock('@gorhom/bottom-sheet', () => require('../fakes/bottomSheet'));
-
 test('check 1: Fresh install', async () => {
   const {store, device} = await launch({fresh: true});
   expect(screen.getByText('Analytics and crash reports')).toBeVisible();

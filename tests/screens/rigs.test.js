@@ -10,11 +10,6 @@ import {
 } from '../../store/rigs';
 import {launch, press, relaunch, settle, type} from '../support/app';
 
-// ui-lib's drawer draws its buttons on a timer of its own, outside any act().
-jest.mock('../../components/lists/SwipeToDelete', () => ({
-  SwipeToDelete: ({children}) => children,
-}));
-
 const rigOf = ({store}) => selectActiveRig(store.getState());
 const kitOf = app => rigOf(app).lenses.map(lensName);
 const namesOf = ({store}) => store.getState().rigs.items.map(({name}) => name);

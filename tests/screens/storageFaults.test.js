@@ -3,8 +3,6 @@ import {fakeDevice} from '../fakes/device';
 import RELEASE_1 from '../store/storedByRelease1.json';
 import {launch, press, relaunch, settle} from '../support/app';
 
-jest.mock('@gorhom/bottom-sheet', () => require('../fakes/bottomSheet'));
-
 const shows = text => expect(screen.getByText(text)).toBeVisible();
 const refuse = () => Promise.reject(new Error('Refused'));
 
