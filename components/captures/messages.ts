@@ -8,7 +8,7 @@ export const captureText = defineTexts('capture', {
   'tag.compare': 'Compare',
   'tag.tooWide': 'Too wide',
   'stamp.angle': '{degrees}° HFOV',
-  'stamp.frame': '{name} frame {degrees}°',
+  'stamp.frame': 'Frame ({name}) {degrees}°',
   'stamp.estimated': 'Framing estimated',
   'stamp.tooWide': 'Wider than the phone saw',
   'stamp.share': '{share}% of the {axis} shown',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useRoom} from '../../components/captures/useRoom';
 import {useCaptureActions} from '../../components/captures/useCaptureActions';
 import {useShot} from '../../components/captures/useLoaded';
 import {ToolButton} from '../../components/finder/ToolButton';
@@ -27,7 +27,7 @@ const sheet = StyleSheet.create({
 export const CaptureViewer = ({captureId}: ScreenProps['CaptureViewer']) => {
   const {open, close} = useNavigator();
   const {share, remove} = useCaptureActions();
-  const {width, height} = useSafeAreaFrame();
+  const [{width, height}, onLayout] = useRoom();
   const captures = useStored(state => state.captures.items);
   const [shownId, setShownId] = useState(captureId);
   const [detailsAsked, setDetailsAsked] = useState<boolean>();
@@ -63,7 +63,7 @@ export const CaptureViewer = ({captureId}: ScreenProps['CaptureViewer']) => {
           onPress: () => remove([capture], leave),
         },
       ]}>
-      <View style={[sheet.body, landscape && sheet.row]}>
+      <View onLayout={onLayout} style={[sheet.body, landscape && sheet.row]}>
         <CaptureStage capture={capture} shot={shot} onStep={step} />
         {details && (
           <ScrollView

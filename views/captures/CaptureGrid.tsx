@@ -1,8 +1,5 @@
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useRoom} from '../../components/captures/useRoom';
 import {FIXED} from '../../helpers/colours';
 import type {Capture} from '../../typings/capture';
 import {CaptureTile} from './CaptureTile';
@@ -27,18 +24,16 @@ export const CaptureGrid = ({
   selection,
   ...touches
 }: CaptureGridProps) => {
-  const frame = useSafeAreaFrame();
-  const {left, right} = useSafeAreaInsets();
+  const [room, onLayout] = useRoom();
   const {fontScale} = useWindowDimensions();
-  const across = frame.width - left - right;
   const columns = Math.max(
     1,
     Math.min(
-      Math.ceil(across / WIDEST_TILE),
-      Math.floor(across / (NARROWEST_TILE * Math.min(fontScale, 1.4))),
+      Math.ceil(room.width / WIDEST_TILE),
+      Math.floor(room.width / (NARROWEST_TILE * Math.min(fontScale, 1.4))),
     ),
   );
-  const width = across / columns;
+  const width = room.width / columns;
   const height = Math.round(width * TILE_SHAPE);
   return (
     <FlatList
@@ -47,14 +42,14 @@ export const CaptureGrid = ({
       numColumns={columns}
       data={captures}
       extraData={selection}
-      initialNumToRender={Math.ceil(frame.height / height)}
+      initialNumToRender={Math.ceil(room.height / height)}
       windowSize={3}
       getItemLayout={(_, row) => ({
         index: row,
         length: height,
         offset: row * height,
       })}
-      style={sheet.grid}
+      onLayout={onLayout} style={sheet.grid}
       renderItem={({item}) => (
         <CaptureTile
           {...touches}

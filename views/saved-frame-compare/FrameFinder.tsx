@@ -1,5 +1,5 @@
 import {Image, StyleSheet, Text, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useRoom} from '../../components/captures/useRoom';
 import {Enlarged} from '../../components/captures/Enlarged';
 import {FocalDial} from '../../components/finder/dial/FocalDial';
 import {BACKDROP_SCALE, LensPicture} from '../../components/finder/LensPicture';
@@ -44,8 +44,8 @@ const sheet = StyleSheet.create({
 
 /** The viewfinder's own picture, dial and gestures, over an uncropped photo. */
 export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
-  const frame = useSafeAreaFrame();
-  const landscape = frame.width > frame.height;
+  const [room, onRoomLayout] = useRoom();
+  const landscape = room.width > room.height;
   const [picture, onLayout] = useMeasure();
   const {scene, selection, phone, plan, zoomTo, toggleCompare} = useSavedFinder(
     setup,
@@ -58,7 +58,7 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
   const field = fieldOf(rig, focalMm, squeeze);
 
   return (
-    <View style={[sheet.fill, landscape && sheet.row]}>
+    <View onLayout={onRoomLayout} style={[sheet.fill, landscape && sheet.row]}>
       <View testID="picture" onLayout={onLayout} style={sheet.picture}>
         {plan && picture && (
           <LensPicture

@@ -13,7 +13,7 @@ const sheet = StyleSheet.create({
     left: -40,
     right: -40,
     alignItems: 'center',
-    paddingBottom: 8,
+    paddingBottom: 23,
     pointerEvents: 'none',
   },
 });
