@@ -40,7 +40,10 @@ const start = async phone => {
   await new Promise(resolve => setTimeout(resolve, 0));
   const save = (id, writesLeft = Infinity) => {
     const parts = Object.fromEntries(
-      ['original', 'thumbnail', 'still'].map(role => [role, phone.files.create(role, 'jpg')]),
+      ['original', 'thumbnail', 'still'].map(role => [
+        role,
+        phone.files.create(role, 'jpg'),
+      ]),
     );
     phone.files.writesLeft = writesLeft;
     return store.dispatch(keepCapture({capture: entry(id), shot: null}, parts));
@@ -59,14 +62,23 @@ const phoneWith = async (...ids) => {
   return phone;
 };
 
-const owners = ({files}) => [...new Set([...files.kept.keys()].map(name => name[0]))];
+const owners = ({files}) => [
+  ...new Set([...files.kept.keys()].map(name => name[0])),
+];
 
-test.each([0, 1, 2, 3])('a disk that fills after %i writes keeps nothing', async writes => {
-  const phone = newPhone();
-  const app = await start(phone);
-  await expect(app.save('a', writes)).rejects.toThrow('ENOSPC');
-  expect([app.ids(), owners(phone), phone.files.temporary.size]).toEqual([[], [], 0]);
-});
+test.each([0, 1, 2, 3])(
+  'a disk that fills after %i writes keeps nothing',
+  async writes => {
+    const phone = newPhone();
+    const app = await start(phone);
+    await expect(app.save('a', writes)).rejects.toThrow('ENOSPC');
+    expect([app.ids(), owners(phone), phone.files.temporary.size]).toEqual([
+      [],
+      [],
+      0,
+    ]);
+  },
+);
 
 test('a delete that fails keeps that capture whole', async () => {
   const phone = await phoneWith('a', 'b');
@@ -77,7 +89,11 @@ test('a delete that fails keeps that capture whole', async () => {
   await expect(
     app.store.dispatch(deleteCaptures([entry('a'), entry('b')])),
   ).rejects.toThrow('EIO');
-  expect([app.ids(), owners(phone), phone.files.kept.size]).toEqual([['b'], ['b'], 4]);
+  expect([app.ids(), owners(phone), phone.files.kept.size]).toEqual([
+    ['b'],
+    ['b'],
+    4,
+  ]);
 });
 
 describe('at launch', () => {
@@ -101,15 +117,23 @@ describe('at launch', () => {
   test.each([
     ['damaged', phone => phone.disk.set(KEY, '{"version":1,"fie')],
     ['newer', phone => phone.disk.set(KEY, '{"version":99,"fields":{}}')],
-    ['unread', phone => (phone.storage.getItem = () => Promise.reject(new Error('EIO')))],
-  ])('a list that is %s costs no file and hides no capture', async (trouble, spoil) => {
-    const phone = await phoneWith('a');
-    phone.files.kept.set('c.jpg', 'unknown');
-    spoil(phone);
-    const app = await start(phone);
-    expect(app.store.getState().storageHealth.troubles.captures).toBe(trouble);
-    expect([app.ids(), phone.files.kept.size]).toEqual([['a'], 5]);
-  });
+    [
+      'unread',
+      phone => (phone.storage.getItem = () => Promise.reject(new Error('EIO'))),
+    ],
+  ])(
+    'a list that is %s costs no file and hides no capture',
+    async (trouble, spoil) => {
+      const phone = await phoneWith('a');
+      phone.files.kept.set('c.jpg', 'unknown');
+      spoil(phone);
+      const app = await start(phone);
+      expect(app.store.getState().storageHealth.troubles.captures).toBe(
+        trouble,
+      );
+      expect([app.ids(), phone.files.kept.size]).toEqual([['a'], 5]);
+    },
+  );
 
   test('pictures whose record cannot be read are left alone', async () => {
     const phone = await phoneWith('a');

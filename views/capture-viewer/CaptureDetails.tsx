@@ -1,5 +1,9 @@
 import {Banner} from '../../components/Banner';
-import {angleOf, lensOf, timeOf} from '../../components/captures/describeCapture';
+import {
+  angleOf,
+  lensOf,
+  timeOf,
+} from '../../components/captures/describeCapture';
 import {FigureTable} from '../../components/FigureTable';
 import type {Capture, Shot} from '../../typings/capture';
 import {text} from './messages';
@@ -24,7 +28,10 @@ export const CaptureDetails = ({capture, shot}: CaptureDetailsProps) => {
     <>
       {unframed && <Banner text={text('note.unframed')} />}
       {capture.tooWide && <Banner text={text('note.tooWide')} />}
-      {capture.type === 'video' && !unframed && <Banner text={text('note.clip')} />}
+      {shot?.clip && <Banner text={text('note.clip')} />}
+      {capture.type === 'video' && !unframed && shot === null && (
+        <Banner text={text('note.gateLost')} />
+      )}
       <FigureTable
         title={text('details.title')}
         rows={rows.map(([label, value]) => ({label, values: [value]}))}

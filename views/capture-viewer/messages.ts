@@ -20,6 +20,7 @@ export const text = defineTexts('captureViewer', {
     '{trust, select, calibrated {Calibrated} reported {Reported} other {Estimated}}',
   'note.clip':
     'The clip plays cropped to the gate. Its file is uncropped, so it is shared with a stamped still.',
+  'note.gateLost': 'This clip’s gate could not be read, so it plays uncropped.',
   'note.unframed':
     'Not framed to the gate. The system’s camera took this, so it does not show this lens’s view.',
   'note.tooWide':

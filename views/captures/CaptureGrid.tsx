@@ -49,7 +49,8 @@ export const CaptureGrid = ({
         length: height,
         offset: row * height,
       })}
-      onLayout={onLayout} style={sheet.grid}
+      onLayout={onLayout}
+      style={sheet.grid}
       renderItem={({item}) => (
         <CaptureTile
           {...touches}
