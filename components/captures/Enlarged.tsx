@@ -14,7 +14,7 @@ interface EnlargedProps {
 }
 
 const sheet = StyleSheet.create({
-  footage: {position: 'absolute', pointerEvents: 'none'},
+  footage: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
 });
 
 /** Footage centred in a picture at true scale. It is laid out pixel for pixel, since a phone decodes to the laid-out size. */
@@ -24,17 +24,20 @@ export const Enlarged = ({
   scale,
   children,
 }: EnlargedProps) => {
-  const size = scaleSize(footage, 1 / PixelRatio.get());
+  const size = {
+    width: Math.round(footage.width / PixelRatio.get()),
+    height: Math.round(footage.height / PixelRatio.get()),
+  };
+  const shown = scaleSize(footageField(footage), scale);
   const {x, y} = centreIn(size, picture);
-  const enlargement = (scale * footageField(footage).width) / size.width;
+  // Layout would round the offset to a pixel, and a long lens would magnify the error.
+  const transform = [
+    {translateX: x},
+    {translateY: y},
+    {scaleX: shown.width / size.width},
+    {scaleY: shown.height / size.height},
+  ];
   return (
-    <View
-      style={[
-        sheet.footage,
-        size,
-        {left: x, top: y, transform: [{scale: enlargement}]},
-      ]}>
-      {children(size)}
-    </View>
+    <View style={[sheet.footage, size, {transform}]}>{children(size)}</View>
   );
 };

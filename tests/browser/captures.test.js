@@ -14,15 +14,18 @@ const KIT = {gate: '20.22x16.95', lenses: '25,32,50,100', focal: 50, pro: 1};
 const button = (page, name) =>
   page.getByRole('button', {name, exact: typeof name === 'string'});
 
-const aim = async (link, viewport = PORTRAIT) => {
-  const page = await open(link, {viewport});
+const aim = async (link, viewport = PORTRAIT, deviceScaleFactor = 1) => {
+  const page = await open(link, {viewport, deviceScaleFactor});
   await page.locator('[data-testid=feed][data-lens]').waitFor();
   return page;
 };
 
+const saved = page =>
+  button(page, 'Captures').locator('img').waitFor({state: 'attached'});
+
 const shoot = async page => {
   await page.getByTestId('shutter').click();
-  await button(page, 'Captures').locator('img').waitFor({state: 'attached'});
+  await saved(page);
 };
 
 const view = async (page, name) => {
@@ -87,6 +90,7 @@ test('a photo taken while the phone changes lens is still true', async () => {
       30,
     );
   });
+  await saved(page);
   await view(page, /^Photo/);
   expectGate(await sharedPixels(page), 100, 1);
 });
@@ -106,8 +110,33 @@ test('a Lens Compare photo is cropped to the widest lens, even when zoomed in on
   expectGate(await sharedPixels(page), 25, 1);
 });
 
+test('Lens Compare on a saved frame draws a long lens true to the photo', async () => {
+  const page = await aim(
+    {...KIT, lenses: '50,150', focal: 50, squeeze: 2},
+    PORTRAIT,
+    3,
+  );
+  await shoot(page);
+  await view(page, /^Photo/);
+  await button(page, 'Lens Compare on this frame').click();
+  const frame = page.getByTestId('screen-SavedFrameCompare');
+  await button(page, '150 mm').click();
+  await frame.getByTestId('compare-toggle').click();
+  await frame.locator('img').evaluate(image => image.decode());
+  const clip = await frame.getByTestId('gate').boundingBox();
+  const {centre, perTangent} = measureStage(await screenshotPixels(page));
+  const [across, down] = [(GATE.width * 2) / 150, GATE.height / 150];
+  const errors = [
+    (clip.width * 3) / perTangent.x / across - 1,
+    (clip.height * 3) / perTangent.y / down - 1,
+    (centre.x / 3 - clip.x) / clip.width - 0.5,
+    (centre.y / 3 - clip.y) / clip.height - 0.5,
+  ];
+  expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.005);
+});
+
 test('a hold records one clip, which plays cropped to the gate', async () => {
-  const page = await aim({...KIT, squeeze: 2}, LANDSCAPE);
+  const page = await aim({...KIT, focal: 100, squeeze: 2}, LANDSCAPE, 2);
   await page.getByTestId('shutter').hover();
   await page.mouse.down();
   await page.getByText(/^0:0[3-9]$/).waitFor();
@@ -122,7 +151,11 @@ test('a hold records one clip, which plays cropped to the gate', async () => {
   await button(page, 'Pause').click();
   await page.getByText(/^Clip saved/).waitFor({state: 'hidden'});
   const clip = await page.getByTestId('cropped-clip').boundingBox();
-  expectGate(await screenshotPixels(page, {clip}), 50, 2);
+  expectGate(
+    await screenshotPixels(page, {clip, path: '/tmp/cap/clip.png'}),
+    100,
+    2,
+  );
   expect(page.errors).toEqual([]);
 });
 
@@ -136,8 +169,11 @@ test('captures outlast a reload, and a link leaves them alone', async () => {
   await page.locator('[data-testid=feed][data-lens]').waitFor();
   await shoot(page);
   const stored = () =>
-    page.evaluate(
-      async () => (await (await caches.open('toolkit.captures')).keys()).length,
+    page.evaluate(() =>
+      caches
+        .open('toolkit.captures')
+        .then(cache => cache.keys())
+        .then(keys => keys.length),
     );
   expect(await stored()).toBe(4);
 
