@@ -151,11 +151,17 @@ test('a hold records one clip, which plays cropped to the gate', async () => {
   await button(page, 'Pause').click();
   await page.getByText(/^Clip saved/).waitFor({state: 'hidden'});
   const clip = await page.getByTestId('cropped-clip').boundingBox();
-  expectGate(
-    await screenshotPixels(page, {clip, path: '/tmp/cap/clip.png'}),
-    100,
-    2,
-  );
+  const {width, data} = await screenshotPixels(page, {clip});
+  // Video blurs the lanterns' rims, so this averages the pink ones, which stand 2 m aside at 24 m.
+  const reaches = [];
+  for (let at = 0; at < data.length; at += 4) {
+    if (data[at] > 225 && data[at + 1] < 150 && data[at + 2] > 185) {
+      reaches.push(Math.abs(((at / 4) % width) + 0.5 - width / 2));
+    }
+  }
+  const reach = reaches.reduce((sum, each) => sum + each) / reaches.length;
+  const across = (width / reach) * (2 / 24);
+  expect(Math.abs(across / ((GATE.width * 2) / 100) - 1)).toBeLessThan(0.01);
   expect(page.errors).toEqual([]);
 });
 
