@@ -1,38 +1,13 @@
-import {act, cleanup, render, screen} from '@testing-library/react-native';
-import {createRef, useEffect} from 'react';
-import {View} from 'react-native';
+import {act, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
 import {androidAngle, iosAngle} from '../../device/phone/camera/lensAngle';
-import {onPhone} from './libraries/onPhone';
-import {fakeVisionCamera, OPTICS} from './libraries/visionCamera';
+import {cameraOnPhone, settle} from './libraries/cameraOnPhone';
+import {OPTICS} from './libraries/visionCamera';
 
 const degrees = ({tangent}) => (Math.atan(tangent) * 360) / Math.PI;
 
-const settle = () =>
-  act(async () => {
-    for (let turn = 0; turn < 20; turn++) {
-      await new Promise(setImmediate);
-    }
-  });
-
-const NativePreviewView = ({hybridRef, ...props}) => {
-  useEffect(
-    () => hybridRef.f({createMeteringPoint: (x, y) => ({x, y})}),
-    [hybridRef],
-  );
-  return <View testID="preview" {...props} />;
-};
-
 const start = (platform, state) => {
-  const {phone, factory} = fakeVisionCamera(platform, state);
-  onPhone(platform, {
-    'react-native-nitro-modules': {callback: f => ({f})},
-    'react-native-vision-camera': {
-      VisionCamera: factory,
-      CommonResolutions: {},
-      NativePreviewView,
-    },
-  });
-  const camera = require('../../device/phone/camera/phoneCamera').phoneCamera;
+  const {phone, camera} = cameraOnPhone(platform, state);
 
   const mount = async (name = '1×', zoom = 1) => {
     const lenses = await camera.listLenses();
@@ -67,12 +42,6 @@ const start = (platform, state) => {
   };
   return {phone, camera, mount, expectTrueScale};
 };
-
-// The adapter's closing jobs must end before the next test swaps its libraries.
-afterEach(async () => {
-  cleanup();
-  await settle();
-});
 
 describe.each(['ios', 'android'])('the camera on %s', platform => {
   const ios = platform === 'ios';

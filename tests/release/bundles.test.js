@@ -1,0 +1,113 @@
+const {readFileSync} = require('node:fs');
+const path = require('node:path');
+const {releaseBundle, ROOT} = require('./support/releaseBundle');
+
+const PLATFORMS = ['ios', 'android'];
+const BUILD_MS = 600000;
+
+const LOADED_ON_USE = {
+  'PDF library': /node_modules\/(pdf-lib|@pdf-lib)\//,
+  'place list': /^data\/places\//,
+  'time-zone table': /tz-lookup/,
+  map: /node_modules\/react-native-maps\//,
+  'sky maths': /^core\/sky\/|node_modules\/(suncalc|magvar)\//,
+};
+
+const NOT_FOR_A_PHONE =
+  /^(device\/browser|preview|tests|bench|scripts)\/|node_modules\/(react-dom|react-native-web)\//;
+
+const HERMES_LACKS =
+  /\.toSorted\(|\bTextDecoder\b|\bstructuredClone\b|\bIntl\.(RelativeTimeFormat|ListFormat|DisplayNames|Segmenter|supportedValuesOf)/;
+
+// Between them they load ui-lib, the forms and most adapters.
+const OTHER_SCREENS = [
+  'CameraPicker',
+  'Rigs',
+  'Settings',
+  'Paywall',
+  'Captures',
+  'MapPlanner',
+  'LocationEditor',
+  'TakeEditor',
+  'GearListEditor',
+];
+
+const bundles = {};
+
+beforeAll(async () => {
+  for (const platform of PLATFORMS) {
+    bundles[platform] = await releaseBundle(platform);
+  }
+}, BUILD_MS);
+
+test(
+  'Hermes compiles both bundles',
+  async () => {
+    const sizes = await Promise.all(
+      // Optimising takes ten times as long, and refuses nothing more.
+      PLATFORMS.map(platform => bundles[platform].compile('-O0')),
+    );
+    expect(Math.min(...sizes)).toBeGreaterThan(1000000);
+  },
+  BUILD_MS,
+);
+
+describe.each(PLATFORMS)('the %s bundle', platform => {
+  const matching = (files, pattern) => files.filter(file => pattern.test(file));
+  let launch;
+
+  beforeAll(async () => {
+    launch = await bundles[platform].launch('returning', OTHER_SCREENS);
+  });
+
+  test('holds no browser, preview or test code', () => {
+    const {files} = bundles[platform];
+    expect(files).toContain('device/phone/phoneDevice.ts');
+    expect(matching(files, NOT_FOR_A_PHONE)).toEqual([]);
+  });
+
+  test("names nothing in the app's code that Hermes lacks", () => {
+    const offenders = bundles[platform].files
+      .filter(file => /^(?!node_modules).*\.(js|tsx?)$/.test(file))
+      .filter(file =>
+        HERMES_LACKS.test(readFileSync(path.join(ROOT, file), 'utf8')),
+      );
+    expect(offenders).toEqual([]);
+  });
+
+  test('opens on the first-launch screen', async () => {
+    const {errors, shown} = await bundles[platform].launch('new');
+    expect(errors).toEqual([]);
+    expect(shown.map(({name}) => name)).toEqual(['Welcome']);
+    expect(shown[0].texts).not.toEqual([]);
+  });
+
+  test('opens on a running viewfinder once there is a rig, and draws its other screens', () => {
+    const [finder, ...others] = launch.shown;
+    expect(launch.errors).toEqual([]);
+    expect(finder.views).toEqual(
+      expect.arrayContaining(['PreviewView', 'RNSVGSvgView']),
+    );
+    expect(finder.texts.join()).toMatch(/Test gate.*Reported/);
+    expect(finder.cameraRunning).toBe(true);
+    expect(others).toHaveLength(4 + OTHER_SCREENS.length);
+    for (const {texts, cameraRunning} of others) {
+      expect(texts).not.toEqual([]);
+      expect(cameraRunning).toBe(false);
+    }
+  });
+
+  test.each(Object.entries(LOADED_ON_USE))(
+    "holds the %s, but has not evaluated it by the viewfinder's first frame",
+    (_, pattern) => {
+      expect(matching(bundles[platform].files, pattern)).not.toEqual([]);
+      expect(matching(launch.shown[0].evaluated, pattern)).toEqual([]);
+    },
+  );
+
+  test('evaluates the sky maths when the Sun tab opens', () => {
+    expect(
+      matching(launch.shown[1].evaluated, LOADED_ON_USE['sky maths']),
+    ).not.toEqual([]);
+  });
+});

@@ -1,0 +1,77 @@
+const {execFile} = require('node:child_process');
+const {mkdirSync, readFileSync, statSync} = require('node:fs');
+const {availableParallelism} = require('node:os');
+const path = require('node:path');
+const {promisify} = require('node:util');
+
+const ROOT = path.join(__dirname, '../../..');
+const FOLDERS = {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'};
+const HERMESC = path.join(
+  ROOT,
+  'node_modules/hermes-compiler/hermesc',
+  FOLDERS[process.platform],
+  'hermesc',
+);
+
+const run = (program, args, env) =>
+  promisify(execFile)(program, args, {
+    cwd: ROOT,
+    env: {...process.env, NODE_ENV: 'production', ...env},
+    maxBuffer: 2 ** 27,
+  });
+const node = (args, env) => run(process.execPath, args, env);
+
+/** Makes a platform's release bundle in dist/. The native builds do not minify what Hermes compiles. */
+const releaseBundle = async (platform, {minify = false} = {}) => {
+  const folder = path.join(ROOT, 'dist/release', platform);
+  const [script, bytecode, list] = [
+    'index.js',
+    'index.hbc',
+    'modules.json',
+  ].map(name => path.join(folder, name));
+  mkdirSync(folder, {recursive: true});
+  await node(
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      `--minify=${minify}`,
+      '--entry-file=index.js',
+      `--config=${path.join(__dirname, 'metro.config.js')}`,
+      `--max-workers=${availableParallelism()}`,
+      `--bundle-output=${script}`,
+      `--assets-dest=${folder}`,
+    ],
+    {MODULE_LIST: list},
+  );
+  return {
+    bytes: statSync(script).size,
+    files: JSON.parse(readFileSync(list, 'utf8')),
+    /** With the compiler that the native builds use. Gives the bytecode's size. */
+    compile: async optimisation => {
+      await run(HERMESC, [
+        optimisation,
+        '-emit-binary',
+        '-w',
+        `-out=${bytecode}`,
+        script,
+      ]);
+      return statSync(bytecode).size;
+    },
+    /** See launchBundle.js. */
+    launch: async (user, screens = []) => {
+      const launcher = path.join(__dirname, 'launchBundle.js');
+      const {stdout} = await node([
+        launcher,
+        platform,
+        folder,
+        user,
+        ...screens,
+      ]);
+      return JSON.parse(stdout);
+    },
+  };
+};
+
+module.exports = {ROOT, run, node, releaseBundle};
