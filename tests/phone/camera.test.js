@@ -274,6 +274,18 @@ describe.each(['ios', 'android'])('the camera on %s', platform => {
     expect(phone.open).toBeNull();
   });
 
+  test('returns to the picture after a clip that could not be set up', async () => {
+    const {phone, mount, expectTrueScale} = start(platform);
+    const feed = await mount('1×', 2);
+    phone.broken = true;
+    await expect(feed.handle.startClip().finished).rejects.toThrow();
+    phone.broken = false;
+    await settle();
+    expect(phone.configurations).toBe(2);
+    expect(feed.shown().zoom).toBe(2);
+    expectTrueScale(feed);
+  });
+
   test('rejects a clip whose recorder fails', async () => {
     const {phone, mount} = start(platform);
     const clip = (await mount()).handle.startClip();

@@ -4,11 +4,11 @@ import type {
   CameraPreviewOutput,
   MeteringPoint,
 } from 'react-native-vision-camera';
-import type {FeedState} from '../../../typings/viewfinder';
 import type {ClipRecording, FeedHandle, FeedProps} from '../../ports/camera';
 import {watchInterfaceOrientation} from '../interfaceOrientation';
 import {microphoneAccess} from './access';
 import {backLenses, type BackLens} from './backLenses';
+import {createFeedReports} from './feedReports';
 import {linkCamera, type Link} from './link';
 import {createNativeSession, type NativeSession} from './nativeSession';
 import {createPhotoOutput} from './outputs';
@@ -36,8 +36,6 @@ export const openFeedSession = (
   let lens: BackLens | undefined;
   let clip: ClipRecording | undefined;
   let orientation: CameraOrientation = 'up';
-  let shown: FeedState | null = null;
-  let changes = 0;
   let locked = false;
   let closed = false;
 
@@ -46,38 +44,25 @@ export const openFeedSession = (
     link?.controller.resetFocus().catch(() => {});
   };
 
-  const report = (feed: FeedState | null) => {
+  const reports = createFeedReports((feed, last) => {
     // The screen drops its badge here, and an iOS lens would stay locked without it.
-    if (locked && feed?.lens.id !== shown?.lens.id) {
+    if (locked && feed?.lens.id !== last?.lens.id) {
       releaseFocus();
     }
-    if (JSON.stringify(feed) !== JSON.stringify(shown)) {
-      shown = feed;
-      props().onFeed(feed);
-    }
-  };
-  const blank = () => {
-    changes++;
-    report(null);
-  };
+    props().onFeed(feed);
+  });
   const fail = (error: unknown) => {
     if (!closed) {
-      blank();
+      reports.blank();
       props().onError(error);
     }
   };
 
   // After every start as well as every change, because Android forgets its zoom.
-  const applyZoom = async () => {
-    if (closed || !link || !lens || !native?.isLive()) {
-      return blank();
-    }
-    const change = ++changes;
-    const feed = await link.zoomTo(lens, props().zoom);
-    if (change === changes) {
-      report(feed);
-    }
-  };
+  const applyZoom = async () =>
+    !closed && link && lens && native?.isLive()
+      ? reports.expect(link.zoomTo(lens, props().zoom))
+      : reports.blank();
 
   const turnOutputs = () =>
     [photo, link?.video].forEach(output => {
@@ -112,12 +97,18 @@ export const openFeedSession = (
     const sameCamera = next.device.id === link?.deviceId;
     const hasSound = wantsSound();
     if (!sameCamera) {
-      blank();
+      reports.blank();
       link = undefined;
     }
     lens = next;
     if (hasSound !== link?.hasSound) {
-      link = await linkCamera(native.session, next, preview, photo, hasSound);
+      try {
+        link = await linkCamera(native.session, next, preview, photo, hasSound);
+      } catch (error) {
+        // A failed configuration has already taken the last one apart.
+        link = undefined;
+        throw error;
+      }
       turnOutputs();
       await native.start();
     }
@@ -166,7 +157,7 @@ export const openFeedSession = (
     },
     close: () => {
       closed = true;
-      blank();
+      reports.blank();
       stopTurning();
       clip?.stop();
       const saved = clip?.finished.catch(() => {});

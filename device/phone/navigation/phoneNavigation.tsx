@@ -1,7 +1,7 @@
 import type {ComponentType} from 'react';
 import {Navigation, type Options} from 'react-native-navigation';
 import type {ScreenName, ScreenRole} from '../../../typings/screens';
-import {observable} from '../../local/observable';
+import {observable} from '../../../core/observable';
 import type {
   HostedScreenProps,
   NavigationPort,

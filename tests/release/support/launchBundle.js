@@ -95,7 +95,7 @@ const main = async () => {
     const seen = {
       name,
       views: [...new Set(views.map(view => view.name))],
-      texts: views.flatMap(({props}) => props.text ?? []),
+      texts: views.flatMap(view => view.props.text ?? []),
       cameraRunning: !!phone.open?.isRunning,
       evaluated: files.filter((_, file) => !waiting.has(file)),
       evaluatedBytes: [...waiting.values()].reduce(
