@@ -54,6 +54,7 @@ export const TimeScrubber = ({
     return Gesture.Race(
       // An upright drag is left to the page's scrolling.
       Gesture.Pan()
+        .withTestId('scrub')
         .runOnJS(true)
         .activeOffsetX([-4, 4])
         .failOffsetY([-12, 12])

@@ -25,6 +25,8 @@ export const skyText = defineTexts('sky', {
   'zone.changing': '{before}, then {after}',
   'place.gps': 'Your position',
   'place.detail': '{coordinates} · {zone}',
+  'sun.up': 'Sun up all day',
+  'sun.down': 'Sun down all day',
   'scrubber.label': 'Time of day',
   'scrubber.now': 'Now',
   'alerts.refused':

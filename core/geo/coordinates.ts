@@ -98,7 +98,7 @@ export const readCoordinates = (typed: string): Reading<Coordinates> => {
     return {problem: labelled ? 'unreadable' : 'empty'};
   }
   const text = labelled
-    .replace(/\b(lat(itude)?|lng|lon(g|gitude)?) ?[:=]? ?/g, '')
+    .replace(/\b(lat(itude)?|lng|lon(gitude|g)?) ?[:=]? ?/g, '')
     .trim();
   const [pair, another] =
     DIVIDERS.map(divider => divisions(text, divider)).find(

@@ -18,7 +18,7 @@ const northing = (lat: number): number => {
 const latitudeAt = (up: number): number =>
   Math.atan(Math.sinh(Math.max(-180, Math.min(180, up)) * RADIANS)) / RADIANS;
 
-export const pointsPerDegree = (zoom: number): number =>
+const pointsPerDegree = (zoom: number): number =>
   (TILE_POINTS * 2 ** zoom) / 360;
 
 export const toPoint = (

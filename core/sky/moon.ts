@@ -21,7 +21,6 @@ export interface MoonPhase {
   name: (typeof PHASES)[number];
   /** The lit part of the disc, 0 to 1. */
   fraction: number;
-  waxing: boolean;
 }
 
 const HORIZON_REFRACTION = 34 / 60;
@@ -31,13 +30,13 @@ const MOON_RADIUS = 0.2725;
 const QUARTER_MARGIN = 0.108;
 
 export const moonPhase = (at: number): MoonPhase => {
-  const {fraction, phase, waxing} = getMoonIllumination(new Date(at));
+  const {fraction, phase} = getMoonIllumination(new Date(at));
   const quarters = phase * 4;
   const index =
     Math.abs(quarters - Math.round(quarters)) < QUARTER_MARGIN
       ? 2 * Math.round(quarters)
       : 2 * Math.floor(quarters) + 1;
-  return {name: PHASES[index % PHASES.length], fraction, waxing};
+  return {name: PHASES[index % PHASES.length], fraction};
 };
 
 /** The moon rises when its upper limb shows, which depends on its distance. */

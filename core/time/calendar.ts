@@ -6,8 +6,8 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 
 /** The years over which the ephemeris keeps its accuracy. */
-export const FIRST_DATE = '1900-01-01';
-export const LAST_DATE = '2100-12-31';
+const FIRST_DATE = '1900-01-01';
+const LAST_DATE = '2100-12-31';
 
 export const isPlannable = (date: string): boolean =>
   date >= FIRST_DATE && date <= LAST_DATE;

@@ -30,7 +30,7 @@ const HORIZON = Array.from({length: 37}, (_, step) => ({
   elevation: 0,
 }));
 const CARDINALS = [0, 90, 180, 270] as const;
-const CROSS = 14;
+const CROSS = 16;
 
 const sheet = StyleSheet.create({
   marks: {position: 'absolute', pointerEvents: 'none'},
@@ -99,14 +99,6 @@ export const SkyMarks = ({
       <Svg {...picture}>
         <KeyedLine d={polyline(HORIZON.map(place))} dashed />
         <KeyedLine d={polyline(arc.map(place))} colour={SKY.sun} width={3} />
-        {CARDINALS.map(azimuth =>
-          mark(
-            {azimuth, elevation: 0},
-            text(`compass.${azimuth}`),
-            `${azimuth}`,
-          ),
-        )}
-        {hours.map(({at, time, position}) => mark(position, time, `${at}`))}
         {sun && (
           <Circle
             testID="sun-now"
@@ -118,11 +110,19 @@ export const SkyMarks = ({
             strokeWidth={3}
           />
         )}
+        {CARDINALS.map(azimuth =>
+          mark(
+            {azimuth, elevation: 0},
+            text(`compass.${azimuth}`),
+            `${azimuth}`,
+          ),
+        )}
+        {hours.map(({at, time, position}) => mark(position, time, `${at}`))}
         <KeyedLine
           d={`M${centre.x - CROSS} ${centre.y}h${2 * CROSS}M${centre.x} ${
             centre.y - CROSS
           }v${2 * CROSS}`}
-          width={1.5}
+          width={2.5}
         />
       </Svg>
     </View>

@@ -17,7 +17,6 @@ export const text = defineTexts('arSun', {
     'Put the cross on the sun, then tap Align. Look at the screen, never at the sun.',
   'align.done': 'Aligned. The compass is corrected by {offset}.',
   'align.night': 'The sun is down, so there is nothing to align with.',
-  'sun.down': 'Sun down all day',
   'sun.now': 'Sun now {azimuth}',
   facing: 'Facing {heading}',
   'compass.0': 'N',

@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {object} from 'yup';
 import {TextField, ToggleField} from '../../components/forms/FormFields';
 import {FormPage} from '../../components/forms/FormPage';
-import {commonText} from '../../components/messages';
 import {CoordinateField} from '../../components/sky/CoordinateField';
 import {
   placeSchemas,
@@ -47,9 +46,6 @@ export const LocationEditor = ({
     const place = readPlace(values);
     if (!isPro) {
       open('Paywall', {feature: 'locations'});
-    } else if (!saved && items.length >= LIMITS.locations) {
-      const max = LIMITS.locations;
-      send(noticeShown({text: commonText('limit.reached', {max})}));
     } else if (place) {
       const location = {
         ...place,
@@ -59,9 +55,8 @@ export const LocationEditor = ({
       };
       send(locationSaved(location));
       send(noticeShown({text: text('notice.saved', {name: location.name})}));
-      return true;
     }
-    return false;
+    return isPro;
   };
 
   return (

@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {skyText} from '../../components/sky/messages';
 import {ScrubClock} from '../../components/sky/ScrubClock';
 import {TimeScrubber} from '../../components/sky/TimeScrubber';
 import type {PlannedDay} from '../../components/sky/usePlannedDay';
@@ -23,6 +24,7 @@ const sheet = StyleSheet.create({
     gap: 5,
     paddingVertical: 2,
   },
+  polar: {width: '100%'},
   swatch: {width: 12},
   words: {flexShrink: 1, color: FIXED.onBar, fontSize: 13},
 });
@@ -35,6 +37,11 @@ export const DirectionPanel = ({directions, ...time}: DirectionPanelProps) => (
     </ScrubClock>
     <TimeScrubber {...time} />
     <View style={sheet.key}>
+      {time.planned.sky.sun.allDay && (
+        <Text style={[sheet.words, sheet.polar]}>
+          {skyText(`sun.${time.planned.sky.sun.allDay}`)}
+        </Text>
+      )}
       {directions.map(({label, colour, width}, index) => (
         <View key={index} style={sheet.entry}>
           <View

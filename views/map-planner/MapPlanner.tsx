@@ -8,6 +8,8 @@ import {AlertTrouble} from '../../components/sky/AlertTrouble';
 import {PlaceRow} from '../../components/sky/PlaceRow';
 import {usePlannedDay} from '../../components/sky/usePlannedDay';
 import {useScrub} from '../../components/sky/useScrub';
+import {useLimit} from '../../components/useLimit';
+import {LIMITS} from '../../core/limits';
 import {placeAt} from '../../data/places/places';
 import {useNavigator} from '../../helpers/navigation';
 import {useProGate} from '../../helpers/pro';
@@ -41,6 +43,8 @@ export const MapPlanner = () => {
   const send = useSend();
   const {open} = useNavigator();
   const {withPro} = useProGate();
+  const savedCount = useStored(state => state.locations.items.length);
+  const ifRoom = useLimit(savedCount, LIMITS.locations);
   const {width, height} = useWindowDimensions();
   const [tilesLoaded, setTilesLoaded] = useState(true);
   const offline = !useOnline() || !tilesLoaded;
@@ -78,7 +82,9 @@ export const MapPlanner = () => {
                   title={commonText('action.save')}
                   look="main"
                   onPress={() =>
-                    withPro('locations', () => open('LocationEditor', place))
+                    withPro('locations', () =>
+                      ifRoom(() => open('LocationEditor', place)),
+                    )
                   }
                   style={sheet.save}
                 />

@@ -38,9 +38,9 @@ const useSheet = themedSheet(colours => ({
   cover: {
     position: 'absolute',
     width: '100%',
-    maxHeight: '100%',
     backgroundColor: colours.page,
   },
+  results: {height: '100%'},
   note: {padding: GUTTER},
 }));
 
@@ -110,7 +110,9 @@ export const PlaceFinder = ({offline, onFound, children}: PlaceFinderProps) => {
       <View style={sheet.fill}>
         {children}
         {!!found?.length && (
-          <ScrollView keyboardShouldPersistTaps="handled" style={sheet.cover}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[sheet.cover, sheet.results]}>
             {found.map((place, index) => (
               <ListRow
                 key={index}

@@ -1,4 +1,5 @@
 import type {FigureRow} from '../../components/FigureTable';
+import {skyText} from '../../components/sky/messages';
 import {eventTime} from '../../components/sky/wording';
 import type {SkyDay} from '../../core/sky/skyDay';
 import {timelineOf, type TimelineEntry} from '../../core/sky/timeline';
@@ -34,7 +35,7 @@ export const timelineRows = (
     row(text(`event.${entry.kind}`), whenText(entry, day, tzId)),
   );
   if (sun.allDay) {
-    return [row(text('event.neither'), text(`sun.${sun.allDay}`)), ...rows];
+    return [row(text('event.neither'), skyText(`sun.${sun.allDay}`)), ...rows];
   }
   const absent = (['sunrise', 'sunset'] as const)
     .filter(kind => !entries.some(entry => entry.kind === kind))

@@ -40,8 +40,6 @@ export const text = defineTexts('sun', {
   'event.astronomical': 'Astronomical twilight',
   'event.neither': 'Sunrise and sunset',
   'event.none': 'None this day',
-  'sun.up': 'Sun up all day',
-  'sun.down': 'Sun down all day',
   'spell.between': '{start} to {end}',
   'spell.until': 'Until {end}',
   'spell.from': 'From {start}',
