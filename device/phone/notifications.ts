@@ -49,7 +49,11 @@ export const phoneNotifications: NotificationsPort = {
           id,
           title,
           body,
-          android: {channelId: CHANNEL_ID, pressAction: {id: 'default'}},
+          android: {
+            channelId: CHANNEL_ID,
+            smallIcon: 'ic_notification',
+            pressAction: {id: 'default'},
+          },
           ios: {sound: 'default'},
         },
         {

@@ -158,6 +158,14 @@ describe('Map Planner', () => {
     expect(device.map.shown.goal).toBe(goal);
   });
 
+  test('it closes when Pro ends', async () => {
+    const {device} = await openMap();
+    await device.billing.setTo('expired');
+    act(() => device.system.setInFront(true));
+    await settle();
+    expect(device.navigation.topScreen()).toBe('Sun');
+  });
+
   test('failed tiles bring the banner and stop name searches', async () => {
     const {device} = await openMap();
     act(() => device.map.shown.onTiles(false));

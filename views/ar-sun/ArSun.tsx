@@ -1,6 +1,7 @@
 import {Banner} from '../../components/Banner';
 import {Explainer} from '../../components/Explainer';
 import {Page} from '../../components/Page';
+import {useCloseWithoutPro} from '../../components/sky/useCloseWithoutPro';
 import {useGps} from '../../components/sky/useGps';
 import {placeTitle} from '../../components/sky/wording';
 import {useNavigator} from '../../helpers/navigation';
@@ -12,6 +13,7 @@ import {SkyCamera} from './SkyCamera';
 export const ArSun = () => {
   const {open} = useNavigator();
   const {fix, chosen, gps} = useStored(state => state.sun);
+  useCloseWithoutPro();
   useGps(true);
   const place = fix ?? chosen;
   const seeking = gps === 'seeking' || gps === 'unasked';

@@ -6,6 +6,7 @@ import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
 import {AlertTrouble} from '../../components/sky/AlertTrouble';
 import {PlaceRow} from '../../components/sky/PlaceRow';
+import {useCloseWithoutPro} from '../../components/sky/useCloseWithoutPro';
 import {usePlannedDay} from '../../components/sky/usePlannedDay';
 import {useScrub} from '../../components/sky/useScrub';
 import {useLimit} from '../../components/useLimit';
@@ -36,10 +37,12 @@ const sheet = StyleSheet.create({
   beside: {flex: 1, flexDirection: 'row'},
   side: {width: '42%', flexGrow: 0},
   below: {maxHeight: '55%', flexGrow: 0},
+  grow: {flexGrow: 1},
   save: {marginRight: 8},
 });
 
 export const MapPlanner = () => {
+  useCloseWithoutPro();
   const send = useSend();
   const {open} = useNavigator();
   const {withPro} = useProGate();
@@ -72,7 +75,9 @@ export const MapPlanner = () => {
             onPin={movePin}
             onTiles={setTilesLoaded}
           />
-          <ScrollView style={wide ? sheet.side : sheet.below}>
+          <ScrollView
+            style={wide ? sheet.side : sheet.below}
+            contentContainerStyle={sheet.grow}>
             <AlertTrouble />
             <PlaceRow
               place={place}

@@ -1,18 +1,12 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {Keyboard, ScrollView, TextInput, View} from 'react-native';
+import {Keyboard, ScrollView, View} from 'react-native';
 import {Copy} from '../../components/Copy';
-import {Glyph} from '../../components/Glyph';
-import {GlyphButton} from '../../components/GlyphButton';
 import {ListRow} from '../../components/lists/ListRow';
+import {SearchBar} from '../../components/SearchBar';
 import {skyText} from '../../components/sky/messages';
 import {placeTitle} from '../../components/sky/wording';
 import {readCoordinates} from '../../core/geo/coordinates';
-import {
-  GUTTER,
-  themedSheet,
-  TOUCH_SIZE,
-  useColours,
-} from '../../helpers/colours';
+import {GUTTER, themedSheet} from '../../helpers/colours';
 import {useDevice} from '../../helpers/device';
 import type {FoundPlace} from '../../typings/place';
 import {text} from './messages';
@@ -25,15 +19,6 @@ interface PlaceFinderProps {
 }
 
 const useSheet = themedSheet(colours => ({
-  box: {flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER},
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: 8,
-    color: colours.ink,
-    fontSize: 16,
-  },
   fill: {flex: 1},
   cover: {
     position: 'absolute',
@@ -54,7 +39,6 @@ const whyNothing = (query: string, offline: boolean): string => {
 
 export const PlaceFinder = ({offline, onFound, children}: PlaceFinderProps) => {
   const sheet = useSheet();
-  const {muted} = useColours();
   const {placeSearch} = useDevice();
   const [query, setQuery] = useState('');
   const [found, setFound] = useState<FoundPlace[] | null>(null);
@@ -85,28 +69,13 @@ export const PlaceFinder = ({offline, onFound, children}: PlaceFinderProps) => {
 
   return (
     <>
-      <View style={sheet.box}>
-        <Glyph name="search" colour={muted} size={18} />
-        <TextInput
-          aria-label={text('search.label')}
-          placeholder={text('search.label')}
-          placeholderTextColor={muted}
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() => found?.length && choose(found[0])}
-          returnKeyType="search"
-          autoCorrect={false}
-          disableFullscreenUI
-          style={sheet.input}
-        />
-        {searching && (
-          <GlyphButton
-            glyph="close"
-            label={text('search.clear')}
-            onPress={() => setQuery('')}
-          />
-        )}
-      </View>
+      <SearchBar
+        search={query}
+        label={text('search.label')}
+        placeholder={text('search.placeholder')}
+        onChange={setQuery}
+        onSubmit={() => found?.length && choose(found[0])}
+      />
       <View style={sheet.fill}>
         {children}
         {!!found?.length && (

@@ -3,7 +3,7 @@ import {defineTexts} from '../../helpers/texts';
 export const text = defineTexts('map', {
   'bar.title': 'Map Planner',
   'search.label': 'Search for a town, or type coordinates',
-  'search.clear': 'Clear the search',
+  'search.placeholder': 'Town or coordinates',
   'search.none':
     'No town of that name is listed. Try a larger one nearby, or coordinates such as −33.92, 18.42.',
   'search.offline': 'Coordinates such as −33.92, 18.42 still move the pin.',

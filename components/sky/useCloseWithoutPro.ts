@@ -1,0 +1,15 @@
+import {useEffect} from 'react';
+import {useNavigator, useOnShow} from '../../helpers/navigation';
+import {useProGate} from '../../helpers/pro';
+
+/** For a Pro screen that may still be open when Pro ends. */
+export const useCloseWithoutPro = (): void => {
+  const {close} = useNavigator();
+  const {isPro} = useProGate();
+  const showing = useOnShow();
+  useEffect(() => {
+    if (showing && !isPro) {
+      close();
+    }
+  }, [showing, isPro, close]);
+};
