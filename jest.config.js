@@ -22,7 +22,12 @@ const DYNAMIC_IMPORT = [
 ];
 
 const common = {
-  transform: {'\\.(m?js|tsx?)$': ['babel-jest', {plugins: DYNAMIC_IMPORT}]},
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {overrides: [{exclude: './node_modules', plugins: DYNAMIC_IMPORT}]},
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILE.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };
