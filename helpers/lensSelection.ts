@@ -25,6 +25,8 @@ export interface LensControls {
 export interface LensSelection {
   /** Follows the fingers; `onChoose` hears of it when they lift. */
   choice: LensChoice;
+  /** The choice before the gesture under way. */
+  settled: LensChoice;
   gesture: Moving['gesture'] | null;
   stops: Stop[];
   controls: LensControls;
@@ -49,10 +51,20 @@ export const useLensSelection = (
   // A zoom that was picked keeps the pinch. One that a pinch stepped onto is only passed through.
   const onZoom = useRef(true);
 
+  const latest = useRef<Moving | null>(null);
+  const show = useLatest(() => live.set(latest.current));
+
   const move = (gesture: Moving['gesture'], choice: LensChoice) => {
-    const last = live.get();
-    if (!frozen && !(last && same(last.choice, choice))) {
-      live.set({gesture, choice});
+    const last = latest.current?.choice;
+    if (frozen || (last && same(last, choice))) {
+      return;
+    }
+    latest.current = {gesture, choice};
+    if (choice.lensId === last?.lensId) {
+      // Each finger may report apart, and a running zoom needs only one render a frame.
+      requestAnimationFrame(show);
+    } else {
+      show();
     }
   };
 
@@ -78,15 +90,16 @@ export const useLensSelection = (
   });
 
   const release = useLatest(() => {
-    const last = live.get();
+    const last = latest.current;
     pinch.current = null;
+    latest.current = null;
     if (last) {
       const {gesture, choice} = last;
       const stayed = onZoom.current && choice.lensId === settled.lensId;
       select(choice);
       // Pushing against a zoom's end hands the pinch back to the primes.
       onZoom.current = gesture === 'dial' || (stayed && !same(choice, settled));
-      live.set(null);
+      show();
     }
   });
 
@@ -96,6 +109,7 @@ export const useLensSelection = (
   );
   return {
     choice: moving?.choice ?? settled,
+    settled,
     gesture: moving?.gesture ?? null,
     stops,
     controls,

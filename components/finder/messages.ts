@@ -3,8 +3,8 @@ import {defineTexts} from '../../helpers/texts';
 export const finderText = defineTexts('finder', {
   'label.gate': 'Gate',
   'label.zoom': 'zoom',
-  'picture.one': 'Picture through the {lens}',
-  'picture.compare': 'Lens Compare, with the {lens} selected',
+  'picture.one': 'Picture through the selected lens',
+  'picture.compare': 'Picture with a frame for every lens',
   'picture.lookThrough': 'Look through this lens',
   'picture.zoomIn': 'Zoom in on the long lenses',
   'picture.focus': 'Focus and expose on the middle',

@@ -21,14 +21,14 @@ const spanBetween = ({allTouches: [a, b]}: GestureTouchEvent): number =>
 export const usePictureGestures = (
   {pinchBy, release}: LensControls,
   onTap: (point: Point) => void,
-  onHold?: (point: Point) => void,
+  onHold: (point: Point) => void,
 ): ComposedGesture => {
   const {system} = useDevice();
   const showing = useOnShow();
   const fingers = useRef({span: 0, two: false}).current;
   // Two resting fingers are a pinch that has not moved yet.
   const tap = useLatest(({x, y}: Point) => fingers.two || onTap({x, y}));
-  const hold = useLatest(({x, y}: Point) => fingers.two || onHold?.({x, y}));
+  const hold = useLatest(({x, y}: Point) => fingers.two || onHold({x, y}));
 
   // The span is measured here, since the gesture's own scale drops a whole step's travel before it starts.
   const down = useLatest((touches: GestureTouchEvent) => {
