@@ -73,7 +73,7 @@ test.each([
     await button(page, 'Lens Compare on this frame').click();
     await button(page, '100 mm').click();
     await button(page, /^Save the 100 mm/).click();
-    await page.getByText(/is saved as a new capture/).waitFor();
+    await button(page, /is saved as a new capture/).waitFor();
     await button(page, 'Back').click();
     await button(page, 'Previous capture').click();
     expectGate(await sharedPixels(page), 100, squeeze);

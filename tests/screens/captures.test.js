@@ -171,7 +171,13 @@ describe('a clip', () => {
 
   test.each([
     ['a refused microphone', {hasSound: false}, /saved without sound/, [CLIP]],
-    ['an early lift', {begins: false}, /No clip was recorded/, []],
+    [
+      'a lift before recording began',
+      {begins: false},
+      /a photo was saved/,
+      [PHOTO],
+    ],
+    ['a slow press', {lastsMs: 200}, /a photo was saved/, [PHOTO]],
     ['a failed recorder', {fails: true}, /The clip was not saved/, []],
   ])('explains %s', async (_, script, words, kept) => {
     const {recorder, inventory} = await start();

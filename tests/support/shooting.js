@@ -5,8 +5,14 @@ import {settle} from './app';
 /** A phone whose camera makes files: 4:3 photos and 16:9 clips, held upright. `device.recorder` scripts its clips. */
 export const shootingDevice = () => {
   const device = fakeDevice();
-  const {camera, files} = device;
-  const recorder = {begins: true, hasSound: true, fails: false, end: null};
+  const {camera, clock, files} = device;
+  const recorder = {
+    lastsMs: 3000,
+    begins: true,
+    hasSound: true,
+    fails: false,
+    end: null,
+  };
   camera.shooting = {
     takePhoto: async () => ({
       path: files.create(`${camera.feed.lensId} ×${camera.feed.zoom}`, 'jpg'),
@@ -18,6 +24,7 @@ export const shootingDevice = () => {
         recorder.begins && !recorder.fails && files.create('clip', 'mp4');
       const finished = new Promise(resolve => (recorder.end = resolve)).then(
         () => {
+          clock.setTo(new Date(clock.now() + recorder.lastsMs).toISOString());
           if (recorder.fails) {
             throw new Error('The recorder ran out of space');
           }

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {AccessibilityInfo, StyleSheet, Text} from 'react-native';
 import {captureText} from '../../components/captures/messages';
 import {savePhoto} from '../../components/captures/saveCapture';
 import {useCaptureGate} from '../../components/captures/useCaptureGate';
 import {Touchable} from '../../components/Touchable';
 import {keptNames} from '../../core/captures/keptNames';
-import {FIXED, GUTTER} from '../../helpers/colours';
+import {FIXED} from '../../helpers/colours';
 import {useDevice} from '../../helpers/device';
 import {useSend} from '../../helpers/state';
 import {noticeShown} from '../../store/notice';
@@ -20,7 +20,12 @@ interface SaveLensButtonProps {
 }
 
 const sheet = StyleSheet.create({
-  button: {paddingHorizontal: GUTTER, backgroundColor: FIXED.amber},
+  button: {
+    minWidth: 76,
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    backgroundColor: FIXED.amber,
+  },
   title: {color: FIXED.onAmber, fontSize: 16, fontWeight: '600'},
 });
 
@@ -35,13 +40,17 @@ export const SaveLensButton = ({
   const send = useSend();
   const withRoom = useCaptureGate();
   const [saving, setSaving] = useState(false);
+  // Shown on the button, since a notice would cover the dial.
+  const [savedLenses, setSavedLenses] = useState<string[]>([]);
+  const saved = savedLenses.includes(lens);
 
   const save = async () => {
     setSaving(true);
     try {
       const path = await files.duplicate(keptNames(source.id).original);
       await send(savePhoto(setup, {path, footage: photo}, source.takenAt));
-      send(noticeShown({text: text('saved', {lens})}));
+      setSavedLenses([...savedLenses, lens]);
+      AccessibilityInfo.announceForAccessibility(text('savedLabel', {lens}));
     } catch (error) {
       telemetry.recordError(error);
       send(noticeShown({text: captureText('save.failed')}));
@@ -53,12 +62,12 @@ export const SaveLensButton = ({
     <>
       <media.ArtworkHost />
       <Touchable
-        aria-label={text('action.saveLabel', {lens})}
-        disabled={saving}
+        aria-label={text(saved ? 'savedLabel' : 'action.saveLabel', {lens})}
+        disabled={saving || saved}
         onPress={() => withRoom(save)}
         style={sheet.button}>
         <Text maxFontSizeMultiplier={1.4} style={sheet.title}>
-          {text('action.save')}
+          {text(saved ? 'saved' : 'action.save')}
         </Text>
       </Touchable>
     </>

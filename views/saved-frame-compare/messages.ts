@@ -7,7 +7,8 @@ export const text = defineTexts('savedFrame', {
   'tool.compare': 'Compare',
   'action.save': 'Save',
   'action.saveLabel': 'Save the {lens} as a new capture',
-  saved: 'The {lens} is saved as a new capture.',
+  saved: 'Saved',
+  savedLabel: 'The {lens} is saved as a new capture.',
   'missing.title': 'No uncropped photo',
   'missing.detail':
     'This capture has no photo to try other lenses on. Take the frame again in the Viewfinder.',

@@ -11,8 +11,8 @@ export const text = defineTexts('shutter', {
   'camera.notReady': 'Not saved. The camera has no picture yet.',
   'photo.failed':
     'Not saved. The camera did not take the photo. Check that the phone has space, then try again.',
-  'clip.neverBegan':
-    'No clip was recorded. Keep holding the shutter for as long as you want to record.',
+  'clip.tooShort':
+    'Too short for a clip, so a photo was saved. Keep holding to record.',
   'clip.failed':
     'The clip was not saved. The phone may be full: free some space, then try again.',
   'clip.cutShort':

@@ -9,7 +9,8 @@ import {noticeShown} from '../../../store/notice';
 import type {Capture} from '../../../typings/capture';
 import type {FeedState, Scene} from '../../../typings/viewfinder';
 import {text} from './messages';
-import {shootClip, shootPhoto, shootUnframed, type Aim} from './shooting';
+import {shootClip} from './shootClip';
+import {shootPhoto, shootUnframed, type Aim} from './shooting';
 
 interface LiveView {
   scene: Scene;
@@ -85,16 +86,21 @@ export const useShutter = ({
   const shoot = useLatest(async (begun: Exposure) => {
     const release = () => hold(null);
     const aim = await steadyAim();
-    if (!aim || begun.stopped) {
+    if (!aim) {
       release();
-      return tell(text(aim ? 'clip.neverBegan' : 'camera.notReady'));
+      return tell(text('camera.notReady'));
     }
     system.hapticTick();
     const shooting =
       begun.type === 'photo'
         ? shootPhoto(aim, release)
         : shootClip(aim, {
-            onStart: recording => (begun.recording = recording),
+            onStart: recording => {
+              begun.recording = recording;
+              if (begun.stopped) {
+                recording.stop();
+              }
+            },
             stopped: () => begun.stopped,
             release,
           });

@@ -1,0 +1,69 @@
+import {develop, saveShot} from '../../../components/captures/saveCapture';
+import {footageOf} from '../../../core/captures/footage';
+import type {ClipRecording} from '../../../device/ports/camera';
+import type {Device} from '../../../device/ports/device';
+import {text} from './messages';
+import {excuse, expose, timeNow, type Aim, type Shooting} from './shooting';
+
+interface ClipControls {
+  onStart(recording: ClipRecording): void;
+  /** Whether the user has asked it to stop. */
+  stopped(): boolean;
+  release(): void;
+}
+
+/** Anything shorter was a slow press, and may not hold a single frame. */
+const SHORTEST_CLIP_MS = 500;
+
+/** Made as the clip begins, while the app is still in front. A clip matters more than its still, which can be a bare stamp. */
+const makeStill = (device: Device, aim: Aim) =>
+  expose(aim)
+    .then(async negative => ({
+      photo: negative.footage,
+      parts: await develop(device, aim.setup, negative),
+    }))
+    .catch(async () => ({
+      photo: null,
+      parts: await develop(device, aim.setup, null),
+    }))
+    .catch(excuse(device, null));
+
+export const shootClip =
+  (aim: Aim, {onStart, stopped, release}: ClipControls): Shooting =>
+  async (dispatch, _, device) => {
+    const {clock, files} = device;
+    const {setup} = aim;
+    const takenAt = timeNow(device);
+    const making = makeStill(device, aim);
+    const record = async () => {
+      const recording = aim.camera.startClip();
+      onStart(recording);
+      return recording.finished;
+    };
+    const file = await record().catch(excuse(device, undefined));
+    const brief = clock.now() - Date.parse(takenAt) < SHORTEST_CLIP_MS;
+    const remarks = [
+      ...(stopped() ? [] : [text('clip.cutShort')]),
+      ...(file?.hasSound ? [] : [text('clip.silent')]),
+    ];
+    release();
+
+    const still = await making;
+    const failed = excuse(device, text('clip.failed'));
+    if (still && file && !brief) {
+      const shot = {setup, photo: still.photo, clip: footageOf(file, aim.feed)};
+      return dispatch(
+        saveShot(shot, takenAt, {...still.parts, clip: file.path}),
+      ).then(() => remarks.join(' ') || null, failed);
+    }
+    await (file && files.discard(file.path));
+    if (still?.photo && file !== undefined) {
+      const shot = {setup, photo: still.photo, clip: null};
+      return dispatch(saveShot(shot, takenAt, still.parts)).then(
+        () => text('clip.tooShort'),
+        failed,
+      );
+    }
+    await Promise.all(Object.values(still?.parts ?? {}).map(files.discard));
+    return text('clip.failed');
+  };
