@@ -72,14 +72,17 @@ export const moveLine = (
   };
 };
 
-/** Centres the magnifier on the selected line, `down` the feed. */
-export const magnify = (
-  marking: Marking,
-  down = marking.centre.y,
-): Marking => ({
+/** Centres the magnifier on the selected line. */
+export const magnify = (marking: Marking): Marking => ({
   ...marking,
   magnified: true,
-  centre: {x: marking.edges[marking.selected], y: between(0, down, 1)},
+  centre: {...marking.centre, x: marking.edges[marking.selected]},
+});
+
+/** Moves the magnifier along its line, to a point `down` the feed. */
+export const slideMagnifier = (marking: Marking, down: number): Marking => ({
+  ...marking,
+  centre: {...marking.centre, y: between(0, down, 1)},
 });
 
 export const nudgeLine = (

@@ -2,6 +2,7 @@ import {useState, useSyncExternalStore} from 'react';
 import type {BrowserDevice} from '../../device/browser/browserDevice';
 import {simulator} from '../../device/browser/simulator';
 import type {ToolkitStore} from '../../store/createStore';
+import {actAsWindow} from './actAsWindow';
 import {Controls} from './Controls';
 import {Switcher} from './Switcher';
 
@@ -32,7 +33,10 @@ export const Desk = ({device, store}: DeskProps) => {
   const framed = useSyncExternalStore(watchDesktop, () => desktop.matches);
   return (
     <>
-      <div data-testid="phone" className={`phone ${framed ? rotation : ''}`}>
+      <div
+        ref={framed ? actAsWindow : null}
+        data-testid="phone"
+        className={`phone ${framed ? rotation : ''}`}>
         <device.navigation.Host key={camera} />
       </div>
       {framed && (

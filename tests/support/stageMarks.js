@@ -110,18 +110,27 @@ const screenshotPixels = async (page, options) =>
 
 /** The pixels of a JPEG, or any image that the page can load, such as a `blob:` address. */
 const imagePixels = async (page, address) => {
-  const png = await page.evaluate(async src => {
+  const png = await page.evaluate(src => {
     const image = Object.assign(new Image(), {src});
-    await image.decode();
-    const {naturalWidth: width, naturalHeight: height} = image;
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width,
-      height,
+    return image.decode().then(() => {
+      const {naturalWidth: width, naturalHeight: height} = image;
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width,
+        height,
+      });
+      canvas.getContext('2d').drawImage(image, 0, 0);
+      return canvas.toDataURL().split(',')[1];
     });
-    canvas.getContext('2d').drawImage(image, 0, 0);
-    return canvas.toDataURL().split(',')[1];
   }, address);
   return PNG.sync.read(Buffer.from(png, 'base64'));
 };
 
-module.exports = {MARKS, measureStage, screenshotPixels, imagePixels};
+module.exports = {
+  ASIDE_M,
+  OFF_AXIS_M,
+  RADIUS_M,
+  MARKS,
+  measureStage,
+  screenshotPixels,
+  imagePixels,
+};

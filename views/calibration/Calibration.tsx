@@ -7,6 +7,7 @@ import {CameraTrouble} from '../../components/finder/CameraTrouble';
 import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
 import type {Target} from '../../core/calibration/target';
+import {GUTTER} from '../../helpers/colours';
 import {useConfirm} from '../../helpers/confirm';
 import {useLiveCamera} from '../../helpers/liveCamera';
 import {isUpright, useMeasure} from '../../helpers/measure';
@@ -19,7 +20,13 @@ import {text} from './messages';
 import {TargetFields} from './TargetFields';
 import {useTargetForm} from './useTargetForm';
 
-const sheet = StyleSheet.create({screen: {flex: 1}, next: {margin: 8}});
+const sheet = StyleSheet.create({
+  screen: {flex: 1},
+  parts: {gap: GUTTER},
+  beside: {flexDirection: 'row'},
+  half: {flex: 1},
+  next: {margin: 8},
+});
 
 /** First the target and its distance, then its edges in the live picture. */
 export const Calibration = ({phoneLensId}: ScreenProps['Calibration']) => {
@@ -75,13 +82,19 @@ export const Calibration = ({phoneLensId}: ScreenProps['Calibration']) => {
           }>
           {lens ? (
             <FormikProvider value={form}>
-              <Copy>{text('about')}</Copy>
-              <LensStanding
-                lenses={camera.lenses}
-                lens={lens}
-                onChoose={setLensId}
-              />
-              <TargetFields lens={lens} />
+              <View style={[sheet.parts, !upright && sheet.beside]}>
+                <View style={[sheet.parts, !upright && sheet.half]}>
+                  <Copy>{text('about')}</Copy>
+                  <LensStanding
+                    lenses={camera.lenses}
+                    lens={lens}
+                    onChoose={setLensId}
+                  />
+                </View>
+                <View style={[sheet.parts, !upright && sheet.half]}>
+                  <TargetFields lens={lens} />
+                </View>
+              </View>
             </FormikProvider>
           ) : (
             <CameraTrouble camera={camera} />

@@ -28,10 +28,10 @@ const sheet = StyleSheet.create({
   },
   line: {
     flex: 1,
-    width: 2,
-    borderLeftWidth: 0.5,
-    borderRightWidth: 0.5,
-    borderColor: FIXED.bar,
+    width: 3,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: FIXED.strip,
     backgroundColor: FIXED.onBar,
   },
   grip: {

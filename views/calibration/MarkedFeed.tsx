@@ -21,7 +21,7 @@ export interface MarkedFeedProps {
   upright: boolean;
   picture: Size;
   marking: Marking;
-  onChange: (change: (marking: Marking) => Marking) => void;
+  onChange: (marking: Marking) => void;
 }
 
 /** Of the feed's width, for each swipe with a screen reader. */
@@ -51,7 +51,7 @@ export const MarkedFeed = ({marking, onChange, ...view}: MarkedFeedProps) => {
             x={drawn.x + marking.edges[side] * drawn.width}
             selected={side === marking.selected}
             onStep={direction =>
-              onChange(now => nudgeLine(now, side, direction * SPOKEN_STEP))
+              onChange(nudgeLine(marking, side, direction * SPOKEN_STEP))
             }
           />
         ))}

@@ -30,8 +30,10 @@ export const MarkingPicture = (props: Omit<MarkedFeedProps, 'picture'>) => {
       <Touchable
         aria-label={title}
         onPress={() =>
-          onChange(now =>
-            now.magnified ? {...now, magnified: false} : magnify(now),
+          onChange(
+            marking.magnified
+              ? {...marking, magnified: false}
+              : magnify(marking),
           )
         }
         style={sheet.magnifier}>

@@ -4,7 +4,7 @@ export const text = defineTexts('calibration', {
   title: 'Calibrate',
   'title.lens': 'Calibrate {lens}',
   about:
-    'Phones misreport their angle of view. Tape a sheet to a wall, long edge level. Rest the phone square to it, and measure from the lens to the wall.',
+    'Phones misreport their angle of view. Tape a sheet to a wall, long edge level. Rest the phone square to its middle, and measure from the lens to the wall.',
   'lens.label': 'Phone lens',
   'lens.reported': 'Reported: {degrees}° on the long side',
   'lens.estimated': 'Estimated: {degrees}° on the long side',

@@ -4,44 +4,44 @@ import {
   magnify,
   moveLine,
   nearestLine,
+  slideMagnifier,
   type Marking,
 } from '../../core/calibration/marking';
-import type {Rect} from '../../typings/geometry';
+import type {Point, Rect} from '../../typings/geometry';
 
 /**
- * In the whole picture the nearest line comes to the finger, and lifting it magnifies that spot.
- * Under the magnifier the line moves by as much as the finger, which can then stay clear of the edge.
+ * In the whole picture the nearest line comes to the finger, and lifting the finger magnifies it. Under the
+ * magnifier the line moves by as much as the finger, which can stay clear of it, and the picture slides up and down.
  */
 export const useLineDrag = (
   marking: Marking,
   feed: Rect,
-  onChange: (change: (marking: Marking) => Marking) => void,
+  onChange: (marking: Marking) => void,
 ): PanGesture => {
-  const grabbed = useRef({side: marking.selected, offset: 0});
-  const acrossAt = (x: number) => (x - feed.x) / feed.width;
-  const follow = ({x}: {x: number}) => {
-    const {side, offset} = grabbed.current;
-    onChange(now => moveLine(now, side, acrossAt(x) + offset));
+  const start = useRef({marking, feed, touch: {x: 0, y: 0}});
+  const dragged = ({x, y}: Point): Marking => {
+    const {marking: before, feed: drawn, touch} = start.current;
+    const {magnified, edges, selected, centre} = before;
+    const acrossAt = (at: number) => (at - drawn.x) / drawn.width;
+    return magnified
+      ? slideMagnifier(
+          moveLine(
+            before,
+            selected,
+            edges[selected] + (x - touch.x) / drawn.width,
+          ),
+          centre.y - (y - touch.y) / drawn.height,
+        )
+      : moveLine(before, nearestLine(edges, acrossAt(touch.x)), acrossAt(x));
   };
   return Gesture.Pan()
     .withTestId('edge-drag')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(({x}) => {
-      const {magnified, edges, selected} = marking;
-      grabbed.current = magnified
-        ? {side: selected, offset: edges[selected] - acrossAt(x)}
-        : {side: nearestLine(edges, acrossAt(x)), offset: 0};
+    .onBegin(touch => {
+      start.current = {marking, feed, touch};
     })
-    .onUpdate(follow)
-    .onFinalize(touch => {
-      follow(touch);
-      onChange(now =>
-        magnify(
-          now,
-          now.magnified ? undefined : (touch.y - feed.y) / feed.height,
-        ),
-      );
-    });
+    .onUpdate(touch => onChange(dragged(touch)))
+    .onFinalize(touch => onChange(magnify(dragged(touch))));
 };

@@ -1,5 +1,5 @@
 import type {Size} from '../../../typings/geometry';
-import type {CameraFile, ClipRecording} from '../../ports/camera';
+import type {CameraFile, ClipFile, ClipRecording} from '../../ports/camera';
 
 /** Draws the feed as it is now, over the whole of a canvas. */
 export type PaintFeed = (context: CanvasRenderingContext2D) => void;
@@ -26,6 +26,19 @@ export const shootPhoto = (size: Size, paint: PaintFeed): Promise<CameraFile> =>
     ),
   );
 
+/** A recording stopped before its first frame leaves a file that cannot be played. */
+const playableClip = (data: Blob, size: Size): Promise<ClipFile | null> =>
+  new Promise(resolve => {
+    const path = URL.createObjectURL(data);
+    const video = document.createElement('video');
+    video.onloadedmetadata = () => resolve({...size, path, hasSound: false});
+    video.onerror = () => {
+      URL.revokeObjectURL(path);
+      resolve(null);
+    };
+    video.src = path;
+  });
+
 export const shootClip = (size: Size, paint: PaintFeed): ClipRecording => {
   const {canvas, repaint} = painted(size, paint);
   const recorder = new MediaRecorder(canvas.captureStream());
@@ -37,11 +50,7 @@ export const shootClip = (size: Size, paint: PaintFeed): ClipRecording => {
       // With no time slice, the recorder hands over the whole file once.
       recorder.ondataavailable = ({data}) => {
         clearInterval(frames);
-        resolve(
-          data.size
-            ? {...size, path: URL.createObjectURL(data), hasSound: false}
-            : null,
-        );
+        resolve(playableClip(data, size));
       };
     }),
   };

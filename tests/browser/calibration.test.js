@@ -1,0 +1,99 @@
+const {LANDSCAPE, PORTRAIT, withChromium} = require('../support/chromium');
+const {feedShows, gateError} = require('../support/gatePixels');
+const {measureStage, screenshotPixels} = require('../support/stageMarks');
+
+const open = withChromium();
+
+const GATE = [27.99, 19.22];
+const STREET = {widthM: 9, aheadM: 12};
+const ARCH = {widthM: 4.8, aheadM: 32};
+
+const drag = async (page, from, byX) => {
+  const touch = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    touch.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await send('touchStart', from);
+  for (const share of [0.3, 0.6, 1]) {
+    await send('touchMove', {x: from.x + byX * share, y: from.y});
+  }
+  // Chromium takes a quick release for a fling, and swallows the next tap.
+  await page.waitForTimeout(200);
+  await send('touchMove', {x: from.x + byX, y: from.y + 1});
+  await send('touchEnd');
+};
+
+const middleOf = async locator => {
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+};
+
+/** Where the sharpest upright edge within 60 points of the line is, as an eye would find it, in points from the line. */
+const edgeFromLine = async (page, line) => {
+  const clip = {
+    x: Math.round(line.x) - 60,
+    y: Math.round(line.y),
+    width: 120,
+    height: 1,
+  };
+  const {data, width} = await screenshotPixels(page, {
+    clip,
+    scale: 'css',
+    style: '[role=slider] {opacity: 0}',
+  });
+  const steps = Array.from({length: width - 2}, (_, x) =>
+    Math.abs(data[(x + 2) * 4 + 1] - data[x * 4 + 1]),
+  );
+  return clip.x + steps.indexOf(Math.max(...steps)) + 1.5 - line.x;
+};
+
+const markEdge = async (page, name, edgeX) => {
+  const line = page.getByRole('slider', {name});
+  await page.getByRole('radio', {name}).tap();
+  await page.getByRole('button', {name: 'Magnify 6×'}).waitFor();
+  // A thumb lands a few points out, and the magnifier puts that right.
+  const start = await middleOf(line);
+  await drag(page, start, edgeX - start.x + (name === 'Left line' ? -3 : 3));
+  await page.getByRole('button', {name: 'Whole picture'}).waitFor();
+  const magnified = await middleOf(line);
+  await drag(
+    page,
+    {x: magnified.x + 70, y: magnified.y},
+    await edgeFromLine(page, magnified),
+  );
+};
+
+test.each([
+  ['ultra', 18, 10, STREET, PORTRAIT],
+  ['main', 35, -10, STREET, LANDSCAPE],
+  ['tele', 135, 10, ARCH, PORTRAIT],
+])(
+  'the %s lens at %d mm, misreported by %d per cent, is exact once calibrated',
+  async (lens, focal, misreport, target, viewport) => {
+    const page = await open(
+      {camera: 'ALEXA 35', focal, misreport},
+      {viewport, deviceScaleFactor: 3},
+    );
+    await feedShows(page, lens);
+    expect(await gateError(page, {gate: GATE, focal})).toBeGreaterThan(0.09);
+
+    await page.getByRole('button', {name: /^Calibrate.*Reported/}).tap();
+    await page.getByRole('radio', {name: 'Other width'}).tap();
+    await page.getByLabel('Target width').fill(`${target.widthM}`);
+    await page.getByLabel('Distance to the target').fill(`${target.aheadM} m`);
+    await page.getByRole('button', {name: 'Mark its edges'}).tap();
+    await feedShows(page, lens);
+
+    const {centre, perTangent} = measureStage(await screenshotPixels(page));
+    const edgeAt = side =>
+      (centre.x + (side * perTangent.x * target.widthM) / 2 / target.aheadM) /
+      3;
+    await markEdge(page, 'Left line', edgeAt(-1));
+    await markEdge(page, 'Right line', edgeAt(1));
+    await page.getByRole('button', {name: 'Save'}).tap();
+
+    await page.getByRole('button', {name: /^Calibrate.*Calibrated/}).waitFor();
+    await feedShows(page, lens);
+    expect(await gateError(page, {gate: GATE, focal})).toBeLessThan(0.005);
+    expect(page.errors).toEqual([]);
+  },
+);

@@ -1,0 +1,143 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {fakeDevice} from '../fakes/device';
+import {launch, layOut, press, relaunch, settle, type} from '../support/app';
+
+// Upright, the 4:3 feed fills this. The 1× lens reports 70°.
+const PICTURE = {'marked-picture': [360, 480]};
+
+afterEach(() => jest.restoreAllMocks());
+
+const openTarget = async device => {
+  const app = await launch({device});
+  await press(/^Calibrate/);
+  return app;
+};
+
+const markEdges = async distance => {
+  await type('Distance to the target', distance);
+  await press('Mark its edges');
+  await layOut(PICTURE);
+};
+
+const drag = async (from, to) => {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('edge-drag'), [
+      {x: from, y: 240},
+      {x: to, y: 240},
+      {x: to, y: 240},
+    ]),
+  );
+  await settle();
+};
+
+const placeLines = async (left, right) => {
+  await drag(90, left);
+  await press('Right line');
+  await drag(270, right);
+};
+
+const saveButton = () => screen.getByRole('button', {name: 'Save'});
+const positionOf = name =>
+  screen.getByRole('adjustable', {name}).props['aria-valuetext'];
+
+test('a sheet of A4 calibrates one lens, which lasts until it is reset', async () => {
+  const app = await openTarget();
+  await markEdges('50cm');
+  // 0.297 m at 0.5 m over 220 of 480 points: a tangent of 0.648, where 70° is 0.700.
+  await placeLines(70, 290);
+  expect(screen.getByText('Correction −7.5% ± 0.6%')).toBeTruthy();
+  expect(
+    screen.getByText('65.9° on the long side, in place of 70.0°'),
+  ).toBeTruthy();
+  await press('Save');
+
+  await relaunch(app);
+  await press(/1×: Calibrated/);
+  expect(
+    screen.getByText('Calibrated: 65.9° on the long side, ± 0.6%'),
+  ).toBeTruthy();
+  await press('3×');
+  expect(screen.getByText('Reported: 26.0° on the long side')).toBeTruthy();
+  await press('1×');
+  await press('Reset calibration');
+  expect(screen.getByText('Reported: 70.0° on the long side')).toBeTruthy();
+  await press('Undo');
+
+  // A second calibration is again measured against the phone's own figure.
+  await press('Letter');
+  await markEdges('0,5');
+  await placeLines(80, 280);
+  expect(
+    screen.getByText('67.7° on the long side, in place of 70.0°'),
+  ).toBeTruthy();
+});
+
+test('nothing is saved until both lines are placed, or when the result is absurd', async () => {
+  const {device} = await openTarget();
+  await markEdges('5');
+  await drag(90, 70);
+  expect(saveButton()).toBeDisabled();
+  await press('Right line');
+  await drag(270, 290);
+  expect(screen.getByText(/^That gives 7.4°, too far from 70.0°/)).toBeTruthy();
+  expect(saveButton()).toBeDisabled();
+
+  await press('Back');
+  expect(device.camera.feed).toBeNull();
+  expect(screen.getByLabelText('Distance to the target').props.value).toBe('5');
+  await press('Close');
+  await press('Discard');
+  expect(screen.getByText('1× · Reported')).toBeTruthy();
+});
+
+test('a bad width or distance is explained', async () => {
+  await openTarget();
+  await press('Other width');
+  await type('Target width', '297');
+  await markEdges('near');
+  expect(screen.getByText('297 m is outside 0.05 m to 100 m.')).toBeTruthy();
+  expect(screen.getByText(/^“near” is not a number/)).toBeTruthy();
+  expect(screen.queryByTestId('marked-picture')).toBeNull();
+});
+
+test('the lines move finely under the magnifier, by button and by screen reader, and start again when the phone turns', async () => {
+  const {device} = await openTarget();
+  await markEdges('0.5');
+  const {mounts} = device.camera;
+  await drag(90, 72);
+  expect(positionOf('Left line')).toBe('20% across');
+  await drag(300, 321.6);
+  expect(positionOf('Left line')).toBe('21% across');
+  await press('Nudge right');
+  expect(positionOf('Left line')).toBe('21.04% across');
+  fireEvent(
+    screen.getByRole('adjustable', {name: 'Right line'}),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'decrement'}},
+  );
+  expect(positionOf('Right line')).toBe('74% across');
+  expect(saveButton()).toBeEnabled();
+  expect(device.camera.mounts).toBe(mounts);
+
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 844, height: 390, scale: 3, fontScale: 1});
+  await layOut({'camera-screen': [844, 390], 'marked-picture': [540, 342]});
+  expect(positionOf('Left line')).toBe('25% across');
+  expect(saveButton()).toBeDisabled();
+});
+
+test('a camera that fails while marking says so', async () => {
+  const device = fakeDevice();
+  await openTarget(device);
+  await markEdges('0.5');
+  await placeLines(70, 290);
+  act(() => device.camera.feed.onError(new Error('In use')));
+  expect(screen.getByRole('button', {name: 'Try again'})).toBeTruthy();
+  expect(saveButton()).toBeDisabled();
+});
