@@ -2,8 +2,6 @@ import {safeFileName} from '../core/fileName';
 import type {Progress, Table} from '../core/reports/table';
 import {STAND_IN} from '../core/reports/typeface';
 import {writeCsv} from '../core/reports/writeCsv';
-import {writePdf} from '../core/reports/writePdf';
-import {REPORT_FONT} from '../data/fonts/reportFont';
 import type {SharedDocument} from '../device/ports/files';
 import {exportText} from './export.messages';
 
@@ -31,10 +29,14 @@ export const csvDocument =
     },
   });
 
-/** The PDF library and the font are first touched here, so they load on the first export. */
 export const pdfDocument =
   (name: string, table: () => Table): MakeDocument =>
   async ({now, progress}) => {
+    // Both are large, so they wait for the first export.
+    const [{writePdf}, {REPORT_FONT}] = await Promise.all([
+      import('../core/reports/writePdf'),
+      import('../data/fonts/reportFont'),
+    ]);
     const {base64, missing} = await writePdf(table(), {
       fontBase64: REPORT_FONT,
       madeAt: new Date(now),
