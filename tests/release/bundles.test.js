@@ -88,7 +88,7 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
     expect(finder.views).toEqual(
       expect.arrayContaining(['PreviewView', 'RNSVGPath']),
     );
-    expect(finder.texts.join()).toMatch(/Test gate.*Reported/);
+    expect(finder.texts.join()).toMatch(/ALEXA 35.*Reported/);
     expect(finder.cameraRunning).toBe(true);
     expect(others).toHaveLength(4 + OTHER_SCREENS.length);
     for (const {texts, cameraRunning} of others) {

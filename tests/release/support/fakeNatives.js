@@ -58,6 +58,8 @@ const fakeNatives = ({platform, disk, onRoot, onError, global}) => {
       install: () => {
         global().NitroModulesProxy = idle({
           version: versionOf('react-native-nitro-modules'),
+          box: object => ({unbox: () => object}),
+          isHybridObject: () => false,
           createHybridObject: name =>
             name === 'CameraFactory' ? camera.factory : idle(),
         });

@@ -1,9 +1,9 @@
 // Runs a release bundle over fake native modules, without what Hermes lacks, and
 // prints what it drew and evaluated: launchBundle.js <platform> <folder> <new|returning> [screen...]
-require('tsx/cjs');
 const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const vm = require('node:vm');
+const STORED = require('../../store/storedByRelease1.json');
 const {fakeNatives} = require('./fakeNatives');
 const {fakeRenderer} = require('./fakeRenderer');
 
@@ -11,23 +11,11 @@ const [platform, folder, user, ...others] = process.argv.slice(2);
 const read = (...parts) => readFileSync(path.join(...parts), 'utf8');
 const pause = () => new Promise(resolve => setTimeout(resolve, 5));
 
-const storedRig = async () => {
-  const {formatOfGate} = require('../../../core/optics/format');
-  const {memoryStorage} = require('../../../device/browser/memoryStorage');
-  const {createToolkitStore} = require('../../../store/createStore');
-  const {startRig} = require('../../../store/rigs');
-  const {preferencesChanged} = require('../../../store/settings');
-  const disk = new Map();
-  const device = {storage: memoryStorage(disk), clock: Date};
-  const {store, loaded, flush} = createToolkitStore(device);
-  await loaded;
-  store.dispatch(preferencesChanged({onboarded: true}));
-  store.dispatch(
-    startRig(formatOfGate({sensorWmm: 28, sensorHmm: 19}, 'Test gate'), 1),
-  );
-  await flush();
-  return disk;
-};
+const storedRows = () =>
+  Object.entries(STORED).map(([slice, stored]) => [
+    `toolkit.${slice}`,
+    JSON.stringify(stored),
+  ]);
 
 /** Stands between Metro's `__d` and the bundle, and keeps the size of each module that has not run. */
 const watchModules = app => {
@@ -60,7 +48,7 @@ const main = async () => {
   let screens = [];
   const {phone, globals} = fakeNatives({
     platform,
-    disk: user === 'returning' ? await storedRig() : new Map(),
+    disk: new Map(user === 'returning' ? storedRows() : []),
     onRoot: root => (screens = firstScreens(root)),
     onError: error => errors.push(error),
     global: () => app,
