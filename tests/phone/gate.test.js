@@ -20,7 +20,7 @@ const drawnFeedLength = () => {
         view.props.style,
         view.props.jestAnimatedStyle?.value,
       ]);
-      length *= style.transform?.[0].scale ?? 1;
+      length *= style.transform?.find(step => step.scale)?.scale ?? 1;
     }
   }
   return length;
