@@ -57,18 +57,37 @@ export const LensPicture = (props: LensPictureProps) => {
       return onTap?.(point);
     }
     const hit = readCompareTap(comparison, point, picture);
-    const actions = {select: selection.controls.select, lookThrough: onLookThrough, zoomIn};
+    const actions = {
+      select: selection.controls.select,
+      lookThrough: onLookThrough,
+      zoomIn,
+    };
     return hit && actions[hit.action](hit.stop);
   });
   const hold = useLatest((point: Point) => onHold?.(point));
   const spoken = useLatest((action: string) =>
-    action === 'zoomIn' && comparison?.group ? zoomIn(comparison.group.first.stop) : (comparison ? onLookThrough : onTap)?.(middleOf(plan.subject)),
+    action === 'zoomIn' && comparison?.group
+      ? zoomIn(comparison.group.first.stop)
+      : (comparison ? onLookThrough : onTap)?.(middleOf(plan.subject)),
   );
 
   return (
     <>
-      <PictureLayers plan={plan} picture={picture} lines={lines} easing={selection.gesture === 'pinch' && !stop.zoom}>{children}</PictureLayers>
-      <PictureTouch controls={selection.controls} comparing={!!comparison} grouped={!!comparison?.group} onTap={tap} onHold={hold} onSpoken={spoken} />
+      <PictureLayers
+        plan={plan}
+        picture={picture}
+        lines={lines}
+        easing={selection.gesture === 'pinch' && !stop.zoom}>
+        {children}
+      </PictureLayers>
+      <PictureTouch
+        controls={selection.controls}
+        comparing={!!comparison}
+        grouped={!!comparison?.group}
+        onTap={tap}
+        onHold={hold}
+        onSpoken={spoken}
+      />
       {tooWide && <TooWideWarning title={tooWideTitle} {...tooWide} />}
       {plan.zoomedIn && <WayBack onPress={() => onZoomTo(null)} />}
     </>

@@ -21,10 +21,17 @@ interface PictureLayersProps {
 /** The backdrop is laid out once, at this many points across a field of 1, so a switch only changes a transform. */
 export const BACKDROP_SCALE = 800;
 
-const EASE = {transitionProperty: 'transform', transitionDuration: 110, transitionTimingFunction: 'ease-out'} as const;
+const EASE = {
+  transitionProperty: 'transform',
+  transitionDuration: 110,
+  transitionTimingFunction: 'ease-out',
+} as const;
 const AT_ONCE = {...EASE, transitionDuration: 0};
 
-const scaled = (scale: number) => [StyleSheet.absoluteFill, {transform: [{scale}]}];
+const scaled = (scale: number) => [
+  StyleSheet.absoluteFill,
+  {transform: [{scale}]},
+];
 
 const Surround = memo(
   (props: SurroundMarksProps) => (
@@ -36,7 +43,13 @@ const Surround = memo(
 );
 
 /** The backdrop, the surround and the lines. The lines ease with the backdrop, so they are true to it in every frame. */
-export const PictureLayers = ({plan, picture, lines, easing, children}: PictureLayersProps) => {
+export const PictureLayers = ({
+  plan,
+  picture,
+  lines,
+  easing,
+  children,
+}: PictureLayersProps) => {
   const lastRest = useRef(plan.scale);
   const rest = easing ? lastRest.current : plan.scale;
   useEffect(() => {
@@ -49,7 +62,11 @@ export const PictureLayers = ({plan, picture, lines, easing, children}: PictureL
       <Animated.View style={eased}>
         <View style={scaled(rest / BACKDROP_SCALE)}>{children}</View>
       </Animated.View>
-      <Surround picture={picture} subject={plan.subject} surround={lines.surround} />
+      <Surround
+        picture={picture}
+        subject={plan.subject}
+        surround={lines.surround}
+      />
       <Animated.View style={eased}>
         <View style={scaled(1 / growth)}>
           <Svg {...picture}>

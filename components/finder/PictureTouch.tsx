@@ -18,18 +18,36 @@ interface PictureTouchProps {
 }
 
 /** The surface that takes the picture's gestures. Nothing in it changes on a lens switch. */
-export const PictureTouch = memo(({controls, comparing, grouped, onTap, onHold, onSpoken}: PictureTouchProps) => (
-  <GestureDetector gesture={usePictureGestures(controls, onTap, onHold)}>
-    <View
-      accessible
-      role="img"
-      aria-label={finderText(comparing ? 'picture.compare' : 'picture.one')}
-      accessibilityActions={[
-        {name: 'activate', label: finderText(comparing ? 'picture.lookThrough' : 'picture.focus')},
-        ...(grouped ? [{name: 'zoomIn', label: finderText('picture.zoomIn')}] : []),
-      ]}
-      onAccessibilityAction={({nativeEvent}) => onSpoken(nativeEvent.actionName)}
-      style={StyleSheet.absoluteFill}
-    />
-  </GestureDetector>
-));
+export const PictureTouch = memo(
+  ({
+    controls,
+    comparing,
+    grouped,
+    onTap,
+    onHold,
+    onSpoken,
+  }: PictureTouchProps) => (
+    <GestureDetector gesture={usePictureGestures(controls, onTap, onHold)}>
+      <View
+        accessible
+        role="img"
+        aria-label={finderText(comparing ? 'picture.compare' : 'picture.one')}
+        accessibilityActions={[
+          {
+            name: 'activate',
+            label: finderText(
+              comparing ? 'picture.lookThrough' : 'picture.focus',
+            ),
+          },
+          ...(grouped
+            ? [{name: 'zoomIn', label: finderText('picture.zoomIn')}]
+            : []),
+        ]}
+        onAccessibilityAction={({nativeEvent}) =>
+          onSpoken(nativeEvent.actionName)
+        }
+        style={StyleSheet.absoluteFill}
+      />
+    </GestureDetector>
+  ),
+);

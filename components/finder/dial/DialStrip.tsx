@@ -1,7 +1,10 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {lensName} from '../../../core/optics/lenses';
 import type {Stop} from '../../../core/viewfinder/stops';
@@ -30,52 +33,84 @@ const sheet = StyleSheet.create({
   row: {flexDirection: 'row'},
 });
 
-const DialStop = memo(({stop, tooWide, onPress}: Pick<DialStripProps, 'onPress'> & {stop: Stop; tooWide: boolean}) => {
-  const lens = lensName({focalMm: stop.focalMm, squeeze: stop.ownSqueeze});
-  return (
-    <Touchable aria-label={tooWide ? finderText('dial.tooWide', {lens}) : lens} onPress={() => onPress(stop)}>
-      <DialCell stop={stop} look={tooWide ? 'tooWide' : 'plain'} />
-    </Touchable>
-  );
-});
+const DialStop = memo(
+  ({
+    stop,
+    tooWide,
+    onPress,
+  }: Pick<DialStripProps, 'onPress'> & {stop: Stop; tooWide: boolean}) => {
+    const lens = lensName({focalMm: stop.focalMm, squeeze: stop.ownSqueeze});
+    return (
+      <Touchable
+        aria-label={tooWide ? finderText('dial.tooWide', {lens}) : lens}
+        onPress={() => onPress(stop)}>
+        <DialCell stop={stop} look={tooWide ? 'tooWide' : 'plain'} />
+      </Touchable>
+    );
+  },
+);
 
 /** Slides under the finger, off the JavaScript thread, and names each cell that reaches the middle. */
-export const DialStrip = memo(({stops, isTooWide, vertical, position, onPress, onDragStart, onDragTo, onDragEnd}: DialStripProps) => {
-  const last = stops.length - 1;
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('dial')
-        .minDistance(DRAG_SLOP)
-        .onStart(() => scheduleOnRN(onDragStart))
-        .onChange(({changeX, changeY}) => {
-          const from = position.get();
-          const to = Math.min(Math.max(from - (vertical ? changeY : changeX) / CELL_SIZE, 0), last);
-          position.set(to);
-          if (Math.round(to) !== Math.round(from)) {
-            scheduleOnRN(onDragTo, Math.round(to));
-          }
-        })
-        .onEnd(() => scheduleOnRN(onDragEnd)),
-    [vertical, last, position, onDragStart, onDragTo, onDragEnd],
-  );
+export const DialStrip = memo(
+  ({
+    stops,
+    isTooWide,
+    vertical,
+    position,
+    onPress,
+    onDragStart,
+    onDragTo,
+    onDragEnd,
+  }: DialStripProps) => {
+    const last = stops.length - 1;
+    const drag = useMemo(
+      () =>
+        Gesture.Pan()
+          .withTestId('dial')
+          .minDistance(DRAG_SLOP)
+          .onStart(() => scheduleOnRN(onDragStart))
+          .onChange(({changeX, changeY}) => {
+            const from = position.get();
+            const to = Math.min(
+              Math.max(from - (vertical ? changeY : changeX) / CELL_SIZE, 0),
+              last,
+            );
+            position.set(to);
+            if (Math.round(to) !== Math.round(from)) {
+              scheduleOnRN(onDragTo, Math.round(to));
+            }
+          })
+          .onEnd(() => scheduleOnRN(onDragEnd)),
+      [vertical, last, position, onDragStart, onDragTo, onDragEnd],
+    );
 
-  const slide = useAnimatedStyle(() => {
-    const offset = -position.get() * CELL_SIZE;
-    return {transform: [{translateX: vertical ? 0 : offset}, {translateY: vertical ? offset : 0}]};
-  }, [vertical]);
+    const slide = useAnimatedStyle(() => {
+      const offset = -position.get() * CELL_SIZE;
+      return {
+        transform: [
+          {translateX: vertical ? 0 : offset},
+          {translateY: vertical ? offset : 0},
+        ],
+      };
+    }, [vertical]);
 
-  return (
-    <GestureDetector gesture={drag}>
-      <View style={[StyleSheet.absoluteFill, sheet.track]}>
-        <View style={sheet.middle}>
-          <Animated.View style={[sheet.strip, !vertical && sheet.row, slide]}>
-            {stops.map(stop => (
-              <DialStop key={stop.key} stop={stop} tooWide={isTooWide(stop)} onPress={onPress} />
-            ))}
-          </Animated.View>
+    return (
+      <GestureDetector gesture={drag}>
+        <View style={[StyleSheet.absoluteFill, sheet.track]}>
+          <View style={sheet.middle}>
+            <Animated.View style={[sheet.strip, !vertical && sheet.row, slide]}>
+              {stops.map(stop => (
+                <DialStop
+                  key={stop.key}
+                  stop={stop}
+                  tooWide={isTooWide(stop)}
+                  onPress={onPress}
+                />
+              ))}
+            </Animated.View>
+          </View>
         </View>
-      </View>
-    </GestureDetector>
-  );
-});
+      </GestureDetector>
+    );
+  },
+);

@@ -32,10 +32,19 @@ const sheet = StyleSheet.create({
 });
 
 /** The kit's lenses on a strip that slides under a fixed marker. Drag it, or tap a lens. */
-export const FocalDial = ({rig, selection, vertical, phoneLenses, upright}: FocalDialProps) => {
+export const FocalDial = ({
+  rig,
+  selection,
+  vertical,
+  phoneLenses,
+  upright,
+}: FocalDialProps) => {
   const {stops: kit, choice, settled, gesture, controls} = selection;
   // A length outside the kit has a cell while it is selected, and until the gesture that leaves it ends.
-  const stops = useMemo(() => withStop(kit, stopOf(rig, settled)), [kit, rig, settled]);
+  const stops = useMemo(
+    () => withStop(kit, stopOf(rig, settled)),
+    [kit, rig, settled],
+  );
   const selected = stopOf(rig, choice);
   const own = stops.findIndex(({key}) => key === selected.key);
   // A moving zoom has no cell, and leaves the strip where it was.
@@ -44,7 +53,9 @@ export const FocalDial = ({rig, selection, vertical, phoneLenses, upright}: Foca
   const position = useSharedValue(Math.max(own, 0));
   // A browser follows a mouse drag with a click on the cell where it began.
   const dragging = useRef(false);
-  const rest = useLatest((index: number) => position.set(withTiming(index, SETTLE)));
+  const rest = useLatest((index: number) =>
+    position.set(withTiming(index, SETTLE)),
+  );
   useLayoutEffect(() => {
     if (restAt !== null) {
       rest(restAt);
@@ -57,16 +68,25 @@ export const FocalDial = ({rig, selection, vertical, phoneLenses, upright}: Foca
     setTimeout(() => (dragging.current = false));
   });
   const step = ({nativeEvent: {actionName}}: AccessibilityActionEvent) =>
-    controls.select(stops[own + (actionName === 'increment' ? 1 : -1)] ?? selected);
+    controls.select(
+      stops[own + (actionName === 'increment' ? 1 : -1)] ?? selected,
+    );
 
   return (
-    <View testID="dial" style={[sheet.dial, vertical ? sheet.down : sheet.across]}>
+    <View
+      testID="dial"
+      style={[sheet.dial, vertical ? sheet.down : sheet.across]}>
       <DialStrip
         stops={stops}
-        isTooWide={useCallback(stop => isTooWide(rig, stop, {phoneLenses, upright}), [rig, phoneLenses, upright])}
+        isTooWide={useCallback(
+          stop => isTooWide(rig, stop, {phoneLenses, upright}),
+          [rig, phoneLenses, upright],
+        )}
         vertical={vertical}
         position={position}
-        onPress={useLatest((stop: Stop) => dragging.current || controls.select(stop))}
+        onPress={useLatest(
+          (stop: Stop) => dragging.current || controls.select(stop),
+        )}
         onDragStart={useLatest(() => (dragging.current = true))}
         onDragTo={useLatest((index: number) => controls.dialTo(stops[index]))}
         onDragEnd={endDrag}
