@@ -6,15 +6,26 @@ import {Banner} from '../components/Banner';
 import {Copy} from '../components/Copy';
 import {commonText} from '../components/messages';
 import {ColoursContext, DARK, GUTTER} from '../helpers/colours';
+import {useDevice} from '../helpers/device';
 import {useOnShow} from '../helpers/navigation';
 import {useSend, useStored} from '../helpers/state';
 import {noticeCleared, type Notice} from '../store/notice';
 import {troublesAcknowledged} from '../store/storageHealth';
 import {text} from './messages';
 
+interface NoticesProps {
+  /** For a camera screen, whose controls are at the bottom. */
+  atTop: boolean;
+}
+
 const NOTICE_MS = 6000;
-// Clears a form's Save bar and the viewfinder's readout.
+// Clears a form's Save bar.
 const ABOVE_FOOTER = 68;
+
+const UNDER_TOP_BAR = 56;
+
+// A notice follows the user from screen to screen, on one countdown.
+const endings = new WeakMap<Notice, number>();
 
 const sheet = StyleSheet.create({
   stack: {position: 'absolute', gap: 8, pointerEvents: 'box-none'},
@@ -37,11 +48,14 @@ const sheet = StyleSheet.create({
 
 const NoticeStrip = ({notice}: {notice: Notice}) => {
   const send = useSend();
+  const {clock} = useDevice();
   const {undo} = notice;
   useEffect(() => {
-    const timer = setTimeout(() => send(noticeCleared()), NOTICE_MS);
+    const endsAt = endings.get(notice) ?? clock.now() + NOTICE_MS;
+    endings.set(notice, endsAt);
+    const timer = setTimeout(() => send(noticeCleared()), endsAt - clock.now());
     return () => clearTimeout(timer);
-  }, [notice, send]);
+  }, [notice, send, clock]);
   return (
     <ColoursContext value={DARK}>
       <View
@@ -64,7 +78,7 @@ const NoticeStrip = ({notice}: {notice: Notice}) => {
 };
 
 /** Passing notices and storage troubles, over whichever screen is showing. */
-export const Notices = () => {
+export const Notices = ({atTop}: NoticesProps) => {
   const send = useSend();
   const insets = useSafeAreaInsets();
   const notice = useStored(state => state.notice.current);
@@ -84,8 +98,10 @@ export const Notices = () => {
         {
           left: insets.left + 8,
           right: insets.right + 8,
-          bottom: insets.bottom + ABOVE_FOOTER,
         },
+        atTop
+          ? {top: insets.top + UNDER_TOP_BAR}
+          : {bottom: insets.bottom + ABOVE_FOOTER},
       ]}>
       {!acknowledged && warnings.length > 0 && (
         <Banner

@@ -58,7 +58,7 @@ export const hostScreen = (
                       onError={error => device.telemetry.recordError(error)}>
                       <View {...params} />
                     </CrashGuard>
-                    <Notices />
+                    <Notices atTop={alwaysDark} />
                   </ConfirmHost>
                 </Coloured>
               </ScreenContext>

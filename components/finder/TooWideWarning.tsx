@@ -28,13 +28,13 @@ const sheet = StyleSheet.create({
 });
 
 export const TooWideWarning = memo(
-  ({title, axis, share, widestMm}: TooWideWarningProps) => (
+  ({title, axis, share, widestMm, frameFits}: TooWideWarningProps) => (
     <View testID="too-wide" role="alert" accessible style={sheet.warning}>
       <Text maxFontSizeMultiplier={1.2} style={sheet.title}>
         {title}
       </Text>
       <Text maxFontSizeMultiplier={1.2} style={sheet.detail}>
-        {finderText('tooWide.detail', {
+        {finderText(frameFits ? 'tooWide.gateOnly' : 'tooWide.detail', {
           share: Math.floor(share * 100),
           axis: finderText(`tooWide.${axis}`),
           widestMm,

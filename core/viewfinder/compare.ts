@@ -7,6 +7,7 @@ import type {Stop} from './stops';
 export interface LensFrame {
   stop: Stop;
   rect: Rect;
+  /** True when the phone sees only part of this frame. */
   tooWide: boolean;
   /** Absent for a frame that the group's chip stands for. */
   plate?: Plate;
@@ -26,9 +27,8 @@ export interface Comparison {
   selected: LensFrame;
 }
 
-/** A smaller frame would be mostly hidden by its own label. */
-const LABELS_ACROSS = 3.4;
-const LABELS_DOWN = 3.2;
+/** A frame with room for fewer labels than this would be hidden by its own. */
+const LABELS_OF_ROOM = 12;
 /** No corner label goes here, so the chip and the selected label always have somewhere to go. */
 const SPARE: Size = {width: 104, height: 2 * PLATE_HEIGHT + 12};
 /** Opposite corners in turn keep neighbouring labels furthest apart. */
@@ -73,9 +73,10 @@ export const labelFrames = (
   const atCorner = (frame: LensFrame, index: number) => {
     const text = textOf(frame);
     const {width, height} = frame.rect;
+    const across = width / plateWidth(text);
+    const down = height / PLATE_HEIGHT;
     const roomy =
-      width >= plateWidth(text) * LABELS_ACROSS &&
-      height >= PLATE_HEIGHT * LABELS_DOWN;
+      Math.min(across, down) >= 1.5 && across * down >= LABELS_OF_ROOM;
     return roomy || index === 0
       ? board.atCorner(text, frame.rect, CORNER_ORDER[index % 4], spare)
       : undefined;

@@ -31,6 +31,8 @@ export interface TooWide {
   share: number;
   /** The widest whole focal length that would fit, at this squeeze. */
   widestMm: number;
+  /** True when only the gate is cut, and all of the main frame shows. */
+  frameFits: boolean;
 }
 
 export interface FinderPlan {
@@ -71,6 +73,7 @@ export const isTooWide = (
 
 const measureTooWide = (
   field: Size,
+  frame: Size,
   {focalMm}: Stop,
   {phoneLenses, upright}: FinderView,
 ): TooWide | null => {
@@ -84,6 +87,7 @@ const measureTooWide = (
     axis: share === sees.width / field.width ? 'width' : 'height',
     share,
     widestMm: Math.ceil(focalMm / share),
+    frameFits: covers(lens, frame, upright),
   };
 };
 
@@ -109,10 +113,8 @@ export const planFinder = (scene: Scene, view: FinderView): FinderPlan => {
   const gateField = ({focalMm, squeeze}: Stop) =>
     fieldOf(rig, focalMm, squeeze);
   const frameField = (each: Stop) => mainFrameIn(gateField(each), lines);
-  const room = {
-    width: picture.width - 2 * margin,
-    height: picture.height - 2 * margin,
-  };
+  const inside = (side: number) => Math.max(side - 2 * margin, side / 2);
+  const room = {width: inside(picture.width), height: inside(picture.height)};
 
   const from =
     compare && zoomedTo && widestFirst(stop, zoomedTo) >= 0 ? zoomedTo : null;
@@ -134,16 +136,16 @@ export const planFinder = (scene: Scene, view: FinderView): FinderPlan => {
   const needed = spanOf(shown.map(gateField));
   const lens = view.heldLens ?? choosePhoneLens(phoneLenses, needed, upright);
   const sees = lens && scaleSize(feedField({lens, zoom: 1}, upright), scale);
-  const tooWide = measureTooWide(gateField(stop), stop, view);
+  const tooWide = measureTooWide(gateField(stop), frameField(stop), stop, view);
 
   const frameOf = (each: Stop): LensFrame => ({
     stop: each,
     rect: place(frameField(each)),
-    tooWide: isTooWide(rig, each, view),
+    tooWide: !!lens && !covers(lens, frameField(each), upright),
   });
   const frames = compared.map(frameOf);
   const reserved = [
-    ...(tooWide || frames.some(frame => frame.tooWide)
+    ...(shown.some(each => isTooWide(rig, each, view))
       ? [{...centreIn(WARNING_SIZE, picture), y: 0}]
       : []),
     ...(from

@@ -14,7 +14,7 @@ export const text = defineTexts('viewfinder', {
   'readout.frame': '{name} frame',
   'readout.fullFrame': 'Full frame',
   'readout.size': '{subject, select, gate {Gate} other {Frame}} at {distance}',
-  'readout.tilt': 'Tilt · compass',
+  'readout.tilt': 'Tilt · bearing',
   'readout.noSensor': 'No sensor',
   'tool.compare': 'Compare',
   'tool.lines': 'Lines',

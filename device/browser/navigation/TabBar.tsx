@@ -46,7 +46,9 @@ export const TabBar = ({tabs, selected, onSelect}: TabBarProps) => (
             size={22}
             aria-hidden
           />
-          <Text style={[sheet.title, {color}]}>{title}</Text>
+          <Text allowFontScaling={false} style={[sheet.title, {color}]}>
+            {title}
+          </Text>
         </Pressable>
       );
     })}

@@ -1,0 +1,10 @@
+import {withChromium} from '../support/chromium';
+import {walk} from '../walk/walk';
+
+const open = withChromium();
+
+test('a short random walk finds no crash, error, dead end, cut text or unlabelled control', async () => {
+  const {visits, faults} = await walk(await open(), {steps: 250, seed: 1});
+  expect(faults).toEqual([]);
+  expect(visits.size).toBeGreaterThan(8);
+}, 300000);
