@@ -49,6 +49,17 @@ export const useOnShow = (): boolean => {
   return visible && inFront;
 };
 
+/** Holds off iOS's swipe back from a pushed screen that has something to lose. */
+export const useSwipeBack = (allowed: boolean): void => {
+  const {navigation} = useDevice();
+  const {screenId, role} = useContext(ScreenContext);
+  useEffect(() => {
+    if (role === 'pushed') {
+      navigation.allowSwipeBack?.(screenId, allowed);
+    }
+  }, [navigation, screenId, role, allowed]);
+};
+
 /** Takes over Android's back button while this screen shows. Pass null to leave it alone. */
 export const useBackButton = (onBack: (() => void) | null): void => {
   const {system} = useDevice();

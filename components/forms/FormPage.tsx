@@ -9,7 +9,11 @@ import {View} from 'react-native';
 import type {AnyObjectSchema} from 'yup';
 import {themedSheet} from '../../helpers/colours';
 import {useConfirm} from '../../helpers/confirm';
-import {useBackButton, useNavigator} from '../../helpers/navigation';
+import {
+  useBackButton,
+  useNavigator,
+  useSwipeBack,
+} from '../../helpers/navigation';
 import {ActionButton} from '../ActionButton';
 import {Banner} from '../Banner';
 import {commonText} from '../messages';
@@ -65,6 +69,7 @@ export const FormPage = <Values extends FormikValues>({
         })
       : close();
   useBackButton(leave);
+  useSwipeBack(!form.dirty);
 
   const remove = () => {
     close();

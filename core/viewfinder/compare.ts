@@ -68,15 +68,21 @@ export const labelFrames = (
     x: centre - SPARE.width / 2,
     y: picture.height - SPARE.height,
   };
+  // A squeeze is enough to tell a zoom's end from a prime.
   const textOf = ({stop}: LensFrame) =>
-    `${focalName(stop)} ${stopQualifier(stop, zoomName)}`.trim();
+    `${focalName(stop)} ${stopQualifier(
+      stop,
+      stop.ownSqueeze ? '' : zoomName,
+    )}`.trim();
   const atCorner = (frame: LensFrame, index: number) => {
     const text = textOf(frame);
     const {width, height} = frame.rect;
-    const across = width / plateWidth(text);
+    const across = width / plateWidth(focalName(frame.stop));
     const down = height / PLATE_HEIGHT;
     const roomy =
-      Math.min(across, down) >= 1.5 && across * down >= LABELS_OF_ROOM;
+      width > plateWidth(text) &&
+      down >= 1.5 &&
+      across * down >= LABELS_OF_ROOM;
     return roomy || index === 0
       ? board.atCorner(text, frame.rect, CORNER_ORDER[index % 4], spare)
       : undefined;

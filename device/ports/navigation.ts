@@ -40,6 +40,8 @@ export interface NavigationPort {
   dismiss(screenId: string): void;
   selectTab(name: TabName): void;
   setTabsVisible(screenId: string, visible: boolean): void;
+  /** iOS's swipe from the edge, which leaves a screen without asking it. */
+  allowSwipeBack?(screenId: string, allowed: boolean): void;
   /** Calls `listener` with the present state, then on every change. */
   watchVisible(
     screenId: string,

@@ -82,7 +82,7 @@ export const CaptureViewer = ({captureId}: ScreenProps['CaptureViewer']) => {
             <ToolButton
               title={text('action.compare')}
               label={text('action.compareLabel')}
-              glyph="albums-outline"
+              glyph="layers-outline"
               onPress={() => open('SavedFrameCompare', {captureId: shownId})}
             />
           )}

@@ -109,7 +109,7 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
         <ToolButton
           testID="compare-toggle"
           title={text('tool.compare')}
-          glyph={compare ? 'albums' : 'albums-outline'}
+          glyph={compare ? 'layers' : 'layers-outline'}
           on={compare}
           onPress={toggleCompare}
         />

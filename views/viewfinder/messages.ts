@@ -18,7 +18,7 @@ export const text = defineTexts('viewfinder', {
   'readout.noSensor': 'No sensor',
   'tool.compare': 'Compare',
   'tool.lines': 'Lines',
-  'tool.lock': 'Lock',
+  'tool.lock': 'AE/AF',
   'tool.lockLabel': 'Lock focus and exposure',
   'tool.tabs': 'Tabs',
   'lock.badge': 'AE/AF LOCK',

@@ -37,7 +37,7 @@ export const useFinderTools = ({
         <ToolButton
           testID="compare-toggle"
           title={text('tool.compare')}
-          glyph={compare ? 'albums' : 'albums-outline'}
+          glyph={compare ? 'layers' : 'layers-outline'}
           on={compare}
           onPress={onCompare}
         />

@@ -21,15 +21,23 @@ const FrameTarget = ({stop, rect}: LensFrame) => (
 );
 
 const KitFrames = memo(({frames, group}: Omit<Comparison, 'selected'>) => {
-  const rects = frames.map(({rect}) => rect);
+  const labelled = frames.filter(({plate}) => plate).map(({rect}) => rect);
+  const grouped = frames.filter(({plate}) => !plate).map(({rect}) => rect);
   const chip = group && middleOf(group.plate);
   return (
     <>
       {frames.map(frame => (
         <FrameTarget key={frame.stop.key} {...frame} />
       ))}
-      <KeyedLine d={rects.map(boxPath).join('')} width={0.75} opacity={0.5} />
-      <KeyedLine d={rects.map(cornersPath).join('')} width={1.75} />
+      <KeyedLine
+        d={labelled.map(boxPath).join('')}
+        width={0.75}
+        opacity={0.5}
+      />
+      <KeyedLine d={labelled.map(cornersPath).join('')} width={1.75} />
+      {/* Fainter, or a dense kit would hide the middle of the picture. */}
+      <KeyedLine d={grouped.map(boxPath).join('')} width={0.5} opacity={0.25} />
+      <KeyedLine d={grouped.map(cornersPath).join('')} opacity={0.8} />
       {group && chip && (
         <KeyedLine
           d={`M${chip.x} ${chip.y}V${

@@ -12,7 +12,7 @@ export const insetBoxPath = (rect: Rect, factor: number): string =>
   boxPath(resize(rect, scaleSize(rect, factor)));
 
 export const cornersPath = ({x, y, width, height}: Rect): string => {
-  const arm = Math.min(CORNER_ARM, width / 4, height / 4);
+  const arm = Math.min(CORNER_ARM, width / 6, height / 6);
   return (
     `M${x} ${y + arm}v${-arm}h${arm}m${width - 2 * arm} 0h${arm}v${arm}` +
     `m0 ${height - 2 * arm}v${arm}h${-arm}m${2 * arm - width} 0h${-arm}v${-arm}`

@@ -108,6 +108,8 @@ export const createPhoneNavigation = (): NavigationPort => {
       Navigation.mergeOptions(screenId, {
         bottomTabs: {visible, drawBehind: !visible},
       }),
+    allowSwipeBack: (screenId, popGesture) =>
+      Navigation.mergeOptions(screenId, {popGesture}),
     watchVisible: (screenId, listener) => {
       const report = (id: string | null) => listener(id === screenId);
       report(showing.get());
