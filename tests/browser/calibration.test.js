@@ -1,6 +1,7 @@
 const {LANDSCAPE, PORTRAIT, withChromium} = require('../support/chromium');
 const {feedShows, gateError} = require('../support/gatePixels');
 const {measureStage, screenshotPixels} = require('../support/stageMarks');
+const {fingersOn, middleOf} = require('../support/touch');
 
 const open = withChromium();
 
@@ -8,23 +9,12 @@ const GATE = [27.99, 19.22];
 const STREET = {widthM: 9, aheadM: 12};
 const ARCH = {widthM: 4.8, aheadM: 32};
 
-const drag = async (page, from, byX) => {
-  const touch = await page.context().newCDPSession(page);
-  const send = (type, ...touchPoints) =>
-    touch.send('Input.dispatchTouchEvent', {type, touchPoints});
-  await send('touchStart', from);
-  for (const share of [0.3, 0.6, 1]) {
-    await send('touchMove', {x: from.x + byX * share, y: from.y});
-  }
+const drag = async (page, from, x) => {
+  const fingers = await fingersOn(page);
+  await fingers.drag(from, {x, y: 0}, {steps: 4, lift: false});
   // Chromium takes a quick release for a fling, and swallows the next tap.
   await page.waitForTimeout(200);
-  await send('touchMove', {x: from.x + byX, y: from.y + 1});
-  await send('touchEnd');
-};
-
-const middleOf = async locator => {
-  const {x, y, width, height} = await locator.boundingBox();
-  return {x: x + width / 2, y: y + height / 2};
+  await fingers.lift();
 };
 
 /** Where the sharpest upright edge within 60 points of the line is, as an eye would find it, in points from the line. */
@@ -51,10 +41,10 @@ const markEdge = async (page, name, edgeX) => {
   await page.getByRole('radio', {name}).tap();
   await page.getByRole('button', {name: 'Magnify 6×'}).waitFor();
   // A thumb lands a few points out, and the magnifier puts that right.
-  const start = await middleOf(line);
+  const start = middleOf(await line.boundingBox());
   await drag(page, start, edgeX - start.x + (name === 'Left line' ? -3 : 3));
   await page.getByRole('button', {name: 'Whole picture'}).waitFor();
-  const magnified = await middleOf(line);
+  const magnified = middleOf(await line.boundingBox());
   await drag(
     page,
     {x: magnified.x + 70, y: magnified.y},

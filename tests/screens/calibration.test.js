@@ -4,6 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {lensCalibrated} from '../../store/calibrations';
 import {fakeDevice} from '../fakes/device';
 import {launch, layOut, press, relaunch, settle, type} from '../support/app';
 
@@ -93,6 +94,17 @@ test('nothing is saved until both lines are placed, or when the result is absurd
   await press('Close');
   await press('Discard');
   expect(screen.getByText('1× · Reported')).toBeTruthy();
+});
+
+test('a calibration can be reset before the lens has shown its stream’s shape', async () => {
+  const calibration = {tangent: 0.75, uncertainty: 0.004};
+  const {store} = await launch({
+    prepare: ({dispatch}) =>
+      dispatch(lensCalibrated({key: 'main@1.78', calibration})),
+  });
+  await press(/^Calibrate/);
+  await press('Reset calibration');
+  expect(store.getState().calibrations.byLens).toEqual({});
 });
 
 test('a bad width or distance is explained', async () => {

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {Copy} from '../../components/Copy';
 import {Chips} from '../../components/forms/Chips';
-import {calibrationKey} from '../../core/viewfinder/phoneLens';
+import {keptKey} from '../../core/calibration/keptKey';
 import {useSend, useStored} from '../../helpers/state';
 import {calibrationReset, lensCalibrated} from '../../store/calibrations';
 import {noticeShown} from '../../store/notice';
@@ -24,8 +24,9 @@ const sheet = StyleSheet.create({
 /** Chooses the phone lens, and shows where its angle comes from. */
 export const LensStanding = ({lenses, lens, onChoose}: LensStandingProps) => {
   const send = useSend();
-  const key = calibrationKey(lens);
-  const calibration = useStored(state => state.calibrations.byLens[key]);
+  const byLens = useStored(state => state.calibrations.byLens);
+  const key = keptKey(lens, byLens);
+  const calibration = byLens[key];
   const reset = () => {
     send(calibrationReset(key));
     send(
@@ -44,8 +45,8 @@ export const LensStanding = ({lenses, lens, onChoose}: LensStandingProps) => {
         onPress={onChoose}
       />
       <Copy look="strong">
-        {text(`lens.${lens.trust}`, {
-          degrees: degreesOf(lens),
+        {text(`lens.${calibration ? 'calibrated' : lens.trust}`, {
+          degrees: degreesOf(calibration ?? lens),
           uncertainty: calibration ? uncertaintyOf(calibration) : '',
         })}
       </Copy>

@@ -7,6 +7,7 @@ import {
   slideMagnifier,
   type Marking,
 } from '../../core/calibration/marking';
+import {useLatest} from '../../helpers/latest';
 import type {Point, Rect} from '../../typings/geometry';
 
 /**
@@ -19,6 +20,10 @@ export const useLineDrag = (
   onChange: (marking: Marking) => void,
 ): PanGesture => {
   const start = useRef({marking, feed, touch: {x: 0, y: 0}});
+  // A gesture's callbacks are replaced a moment after each render.
+  const begin = useLatest((touch: Point) => {
+    start.current = {marking, feed, touch};
+  });
   const dragged = ({x, y}: Point): Marking => {
     const {marking: before, feed: drawn, touch} = start.current;
     const {magnified, edges, selected, centre} = before;
@@ -39,9 +44,7 @@ export const useLineDrag = (
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(touch => {
-      start.current = {marking, feed, touch};
-    })
+    .onBegin(begin)
     .onUpdate(touch => onChange(dragged(touch)))
     .onFinalize(touch => onChange(magnify(dragged(touch))));
 };
