@@ -127,6 +127,8 @@ test('the lines move finely under the magnifier, by button and by screen reader,
   expect(positionOf('Left line')).toBe('21% across');
   await press('Nudge right');
   expect(positionOf('Left line')).toBe('21.04% across');
+  expect(screen.queryByRole('adjustable', {name: 'Right line'})).toBeNull();
+  await press('Whole picture');
   fireEvent(
     screen.getByRole('adjustable', {name: 'Right line'}),
     'accessibilityAction',

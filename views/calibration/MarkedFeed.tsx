@@ -7,6 +7,7 @@ import {
   SIDES,
   type Marking,
 } from '../../core/calibration/marking';
+import type {Side} from '../../core/calibration/measureLens';
 import {feedField} from '../../core/viewfinder/phoneLens';
 import {middleOf} from '../../core/viewfinder/rects';
 import type {LiveCamera} from '../../helpers/liveCamera';
@@ -37,18 +38,23 @@ export const MarkedFeed = ({marking, onChange, ...view}: MarkedFeedProps) => {
     {translateX: x - picture.width / 2},
     {translateY: y - picture.height / 2},
   ];
+  const xOf = (side: Side) => drawn.x + marking.edges[side] * drawn.width;
+  // A line outside the magnifier must not take a screen reader's focus.
+  const inView = SIDES.filter(
+    side => !marking.magnified || (xOf(side) > 0 && xOf(side) < picture.width),
+  );
   return (
     <GestureDetector gesture={useLineDrag(marking, drawn, onChange)}>
       <View style={StyleSheet.absoluteFill}>
         <View style={[StyleSheet.absoluteFill, {transform}]}>
           <LiveFeed {...view} zoom={1} scale={drawn.width / field.width} />
         </View>
-        {SIDES.map(side => (
+        {inView.map(side => (
           <EdgeLine
             key={side}
             side={side}
             across={marking.edges[side]}
-            x={drawn.x + marking.edges[side] * drawn.width}
+            x={xOf(side)}
             selected={side === marking.selected}
             onStep={direction =>
               onChange(nudgeLine(marking, side, direction * SPOKEN_STEP))

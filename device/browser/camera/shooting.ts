@@ -6,6 +6,8 @@ export type PaintFeed = (context: CanvasRenderingContext2D) => void;
 
 const JPEG_QUALITY = 0.95;
 const CLIP_FPS = 24;
+// Chromium's default encoder, VP8, stalls on a busy machine.
+const VP9 = 'video/webm;codecs=vp9';
 
 const painted = (size: Size, paint: PaintFeed) => {
   const canvas = Object.assign(document.createElement('canvas'), size);
@@ -41,7 +43,10 @@ const playableClip = (data: Blob, size: Size): Promise<ClipFile | null> =>
 
 export const shootClip = (size: Size, paint: PaintFeed): ClipRecording => {
   const {canvas, repaint} = painted(size, paint);
-  const recorder = new MediaRecorder(canvas.captureStream());
+  const recorder = new MediaRecorder(
+    canvas.captureStream(),
+    MediaRecorder.isTypeSupported(VP9) ? {mimeType: VP9} : {},
+  );
   const frames = setInterval(repaint, 1000 / CLIP_FPS);
   recorder.start();
   return {
