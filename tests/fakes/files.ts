@@ -21,7 +21,7 @@ export interface FakeFiles extends FilesPort {
   create(content: string, extension: string): string;
 }
 
-export const KEPT_URI = 'kept:///';
+const KEPT_URI = 'kept:///';
 
 export const fakeFiles = (): FakeFiles => {
   let created = 0;

@@ -4,6 +4,7 @@ import {Explainer} from '../../components/Explainer';
 import type {GlyphButtonProps} from '../../components/GlyphButton';
 import {commonText} from '../../components/messages';
 import {Page} from '../../components/Page';
+import {useDevice} from '../../helpers/device';
 import {useBackButton, useNavigator} from '../../helpers/navigation';
 import {useStored} from '../../helpers/state';
 import {CaptureGrid} from './CaptureGrid';
@@ -11,6 +12,8 @@ import {text} from './messages';
 
 export const Captures = () => {
   const {open, close} = useNavigator();
+  // A photo taken a moment ago may still be waiting for its stamp.
+  const {ArtworkHost} = useDevice().media;
   const {share, remove} = useCaptureActions();
   const captures = useStored(state => state.captures.items);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
@@ -64,6 +67,7 @@ export const Captures = () => {
       body="fixed"
       actions={actions}
       onLeave={selection ? stopSelecting : close}>
+      <ArtworkHost />
       <CaptureGrid
         captures={captures}
         selection={selection}
@@ -73,6 +77,7 @@ export const Captures = () => {
     </Page>
   ) : (
     <Page title={text('title')} body="fixed">
+      <ArtworkHost />
       <Explainer
         glyph="images-outline"
         title={text('empty.title')}
