@@ -7,20 +7,22 @@ import {
 import type {Stop} from '../core/viewfinder/stops';
 import type {Scene} from '../typings/viewfinder';
 
+type PlanFor<View> = View extends null ? null : FinderPlan;
+
 /** Plans a scene once there is a view, and remembers how far Lens Compare is zoomed in. */
-export const useFinderPlan = (
+export const useFinderPlan = <View extends FinderView | null>(
   scene: Scene,
-  view: Omit<FinderView, 'zoomedTo'> | null,
-): [FinderPlan | null, (stop: Stop | null) => void] => {
+  view: View,
+): [PlanFor<View>, (stop: Stop | null) => void] => {
   const [zoom, setZoom] = useState<{to: Stop; rig: Scene['rig']} | null>(null);
   const zoomedTo = zoom?.rig === scene.rig ? zoom.to : null;
   const plan = useMemo(
-    () => view && planFinder(scene, {...view, zoomedTo}),
+    () => (view ? planFinder(scene, {zoomedTo, ...view}) : null),
     [scene, view, zoomedTo],
   );
   // Once the selection has left the zoomed range, coming back to it must not zoom in again.
   if (zoom && plan && !plan.zoomedIn) {
     setZoom(null);
   }
-  return [plan, to => setZoom(to && {to, rig: scene.rig})];
+  return [plan as PlanFor<View>, to => setZoom(to && {to, rig: scene.rig})];
 };

@@ -1,5 +1,5 @@
 import {useMemo, useRef, useState, useSyncExternalStore} from 'react';
-import {observable} from '../core/observable';
+import {observable, type Observable} from '../core/observable';
 import {followPinch} from '../core/viewfinder/pinch';
 import {kitStops, stopOf, type Stop} from '../core/viewfinder/stops';
 import type {LensChoice} from '../typings/rig';
@@ -22,15 +22,24 @@ export interface LensControls {
   release(): void;
 }
 
+/** This stays the same during a gesture. Only the parts that call `useShownLens` render as it moves. */
 export interface LensSelection {
-  /** Follows the fingers; `onChoose` hears of it when they lift. */
-  choice: LensChoice;
-  /** The choice before the gesture under way. */
+  /** The choice before the gesture under way. `onChoose` hears of the next when the fingers lift. */
   settled: LensChoice;
-  gesture: Moving['gesture'] | null;
   stops: Stop[];
   controls: LensControls;
+  live: Observable<Moving | null>;
 }
+
+/** The choice under the fingers. An external store renders within the touch's own frame, where state would wait for the next. */
+export const useShownLens = ({
+  settled,
+  live,
+}: LensSelection): {choice: LensChoice; gesture: Moving['gesture'] | null} =>
+  useSyncExternalStore(live.subscribe, live.get) ?? {
+    choice: settled,
+    gesture: null,
+  };
 
 const same = (a: LensChoice, b: LensChoice) =>
   a.lensId === b.lensId && a.focalMm === b.focalMm;
@@ -43,9 +52,7 @@ export const useLensSelection = (
   frozen = false,
 ): LensSelection => {
   const {system} = useDevice();
-  // An external store renders within the touch's own frame, where state would wait for the next.
   const [live] = useState(() => observable<Moving | null>(null));
-  const moving = useSyncExternalStore(live.subscribe, live.get);
   const stops = useMemo(() => kitStops(rig), [rig]);
   const pinch = useRef<ReturnType<typeof followPinch> | null>(null);
   // A zoom that was picked keeps the pinch. One that a pinch stepped onto is only passed through.
@@ -107,11 +114,8 @@ export const useLensSelection = (
     () => ({select, pinchBy, dialTo, release}),
     [select, pinchBy, dialTo, release],
   );
-  return {
-    choice: moving?.choice ?? settled,
-    settled,
-    gesture: moving?.gesture ?? null,
-    stops,
-    controls,
-  };
+  return useMemo(
+    () => ({settled, stops, controls, live}),
+    [settled, stops, controls, live],
+  );
 };

@@ -4,7 +4,7 @@ import type {FinderPlan} from '../../core/viewfinder/plan';
 import {middleOf} from '../../core/viewfinder/rects';
 import {widestFirst, type Stop} from '../../core/viewfinder/stops';
 import {useLatest} from '../../helpers/latest';
-import type {LensSelection} from '../../helpers/lensSelection';
+import {useShownLens, type LensSelection} from '../../helpers/lensSelection';
 import type {Point, Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
 import {PictureLayers} from './PictureLayers';
@@ -45,6 +45,8 @@ export const LensPicture = (props: LensPictureProps) => {
   } = props;
   const {comparison, stop, tooWide} = plan;
 
+  const pinching = useShownLens(selection).gesture === 'pinch';
+
   const zoomIn = (first: Stop) => {
     onZoomTo(first);
     if (widestFirst(stop, first) < 0) {
@@ -77,11 +79,12 @@ export const LensPicture = (props: LensPictureProps) => {
         plan={plan}
         picture={picture}
         lines={lines}
-        easing={selection.gesture === 'pinch' && !stop.zoom}>
+        easing={pinching && !stop.zoom}>
         {children}
       </PictureLayers>
       <PictureTouch
         controls={selection.controls}
+        pinching={pinching}
         comparing={!!comparison}
         grouped={!!comparison?.group}
         onTap={tap}

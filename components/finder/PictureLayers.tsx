@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import type {FinderPlan} from '../../core/viewfinder/plan';
 import type {Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
-import {FinderMarks} from './marks/FinderMarks';
+import {FinderMarks, type FinderMarksProps} from './marks/FinderMarks';
 import {SurroundMarks, type SurroundMarksProps} from './marks/SurroundMarks';
 
 interface PictureLayersProps {
@@ -16,6 +16,12 @@ interface PictureLayersProps {
   /** Eases a change of scale, where otherwise it shows at once. */
   easing: boolean;
   children: ReactNode;
+}
+
+interface Growth {
+  /** The scale, over the last at which the picture rested. */
+  growth: number;
+  easing: boolean;
 }
 
 /** The backdrop is laid out once, at this many points across a field of 1, so a switch only changes a transform. */
@@ -42,7 +48,34 @@ const Surround = memo(
   isEqual,
 );
 
-/** The backdrop, the surround and the lines. The lines ease with the backdrop, so they are true to it in every frame. */
+const Eased = memo(
+  ({growth, easing, children}: Growth & {children: ReactNode}) => (
+    <Animated.View style={[scaled(growth), easing ? EASE : AT_ONCE]}>
+      {children}
+    </Animated.View>
+  ),
+);
+
+/** The lines ease with the backdrop, so they are true to it in every frame. */
+const EasedMarks = memo(
+  ({
+    growth,
+    easing,
+    picture,
+    ...marks
+  }: Growth & FinderMarksProps & {picture: Size}) => (
+    <Eased growth={growth} easing={easing}>
+      <View style={scaled(1 / growth)}>
+        <Svg {...picture}>
+          <FinderMarks {...marks} />
+        </Svg>
+      </View>
+    </Eased>
+  ),
+  isEqual,
+);
+
+/** The backdrop, the surround and the lines. */
 export const PictureLayers = ({
   plan,
   picture,
@@ -55,25 +88,20 @@ export const PictureLayers = ({
   useEffect(() => {
     lastRest.current = rest;
   });
-  const growth = plan.scale / rest;
-  const eased = [scaled(growth), easing ? EASE : AT_ONCE];
+  const growth = {growth: plan.scale / rest, easing};
+  const {subject, seen, frame, comparison} = plan;
   return (
     <>
-      <Animated.View style={eased}>
-        <View style={scaled(rest / BACKDROP_SCALE)}>{children}</View>
-      </Animated.View>
-      <Surround
+      <View style={scaled(rest / BACKDROP_SCALE)}>
+        <Eased {...growth}>{children}</Eased>
+      </View>
+      <Surround picture={picture} subject={subject} surround={lines.surround} />
+      <EasedMarks
+        {...growth}
         picture={picture}
-        subject={plan.subject}
-        surround={lines.surround}
+        lines={lines}
+        plan={{subject, seen, frame, comparison, lines: plan.lines}}
       />
-      <Animated.View style={eased}>
-        <View style={scaled(1 / growth)}>
-          <Svg {...picture}>
-            <FinderMarks plan={plan} lines={lines} />
-          </Svg>
-        </View>
-      </Animated.View>
     </>
   );
 };

@@ -8,6 +8,7 @@ import {usePictureGestures} from './usePictureGestures';
 
 interface PictureTouchProps {
   controls: LensControls;
+  pinching: boolean;
   comparing: boolean;
   /** True while long lenses share a chip. */
   grouped: boolean;
@@ -21,13 +22,15 @@ interface PictureTouchProps {
 export const PictureTouch = memo(
   ({
     controls,
+    pinching,
     comparing,
     grouped,
     onTap,
     onHold,
     onSpoken,
   }: PictureTouchProps) => (
-    <GestureDetector gesture={usePictureGestures(controls, onTap, onHold)}>
+    <GestureDetector
+      gesture={usePictureGestures(controls, pinching, onTap, onHold)}>
       <View
         accessible
         role="img"

@@ -20,6 +20,7 @@ const spanBetween = ({allTouches: [a, b]}: GestureTouchEvent): number =>
 /** Tap, hold and pinch on the picture. A mouse wheel pinches too. */
 export const usePictureGestures = (
   {pinchBy, release}: LensControls,
+  pinching: boolean,
   onTap: (point: Point) => void,
   onHold: (point: Point) => void,
 ): ComposedGesture => {
@@ -76,14 +77,16 @@ export const usePictureGestures = (
         Gesture.LongPress()
           .withTestId('hold')
           .runOnJS(true)
+          .enabled(!pinching)
           .minDuration(HOLD_MS)
           .onStart(hold),
         Gesture.Tap()
           .withTestId('tap')
           .runOnJS(true)
+          .enabled(!pinching)
           .maxDistance(TAP_SLOP)
           .onStart(tap),
       ),
-    [down, move, up, tap, hold],
+    [down, move, up, tap, hold, pinching],
   );
 };

@@ -1,7 +1,7 @@
 import {memoryStorage} from '../../device/browser/memoryStorage';
 import {createNavigator} from '../../device/browser/navigation/createNavigator';
 import {createLocalBilling} from '../../device/local/billing';
-import {observable} from '../../device/local/observable';
+import {observable} from '../../core/observable';
 import {createMemoryTelemetry} from '../../device/local/telemetry';
 import type {Device} from '../../device/ports/device';
 import type {Attitude} from '../../device/ports/motion';

@@ -1,4 +1,4 @@
-import {observable} from '../../device/local/observable';
+import {observable} from '../../core/observable';
 
 export const fakeNetwork = () => {
   const online = observable(true);

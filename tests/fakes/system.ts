@@ -1,4 +1,4 @@
-import {observable} from '../../device/local/observable';
+import {observable} from '../../core/observable';
 import type {SystemPort} from '../../device/ports/system';
 
 export const fakeSystem = () => {

@@ -11,7 +11,7 @@ import {
 } from '../../core/viewfinder/stops';
 import {useFinderPlan} from '../../helpers/finderPlan';
 import {useLatest} from '../../helpers/latest';
-import {useLensSelection} from '../../helpers/lensSelection';
+import {useLensSelection, useShownLens} from '../../helpers/lensSelection';
 import type {Footage, FrameSetup} from '../../typings/capture';
 import type {Size} from '../../typings/geometry';
 
@@ -25,7 +25,7 @@ export const useSavedFinder = (
   const [settled, setSettled] = useState(setup.choice);
   const [compare, setCompare] = useState(true);
   const selection = useLensSelection(rig, settled, setSettled);
-  const {choice} = selection;
+  const {choice} = useShownLens(selection);
   const phone = useMemo(() => asPhone(photo), [photo]);
   const scene = useMemo(
     () => sceneOf({...setup, choice, compare}),

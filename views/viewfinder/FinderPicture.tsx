@@ -1,24 +1,31 @@
-import type {RefObject} from 'react';
+import {useImperativeHandle, useMemo, type Ref, type RefObject} from 'react';
 import {BACKDROP_SCALE, LensPicture} from '../../components/finder/LensPicture';
 import {LiveFeed} from '../../components/finder/LiveFeed';
 import type {FeedHandle} from '../../device/ports/camera';
 import type {LiveCamera} from '../../helpers/liveCamera';
-import type {Point, Size} from '../../typings/geometry';
+import type {Point} from '../../typings/geometry';
 import {GestureReadout} from './GestureReadout';
 import {HorizonLevel} from './HorizonLevel';
 import {text} from './messages';
 import {MeteringMark} from './MeteringMark';
 import type {LiveAttitude} from './useAttitude';
-import type {LiveFinder} from './useLiveFinder';
+import {
+  useLiveFinder,
+  type LiveFinder,
+  type LiveFinderInput,
+} from './useLiveFinder';
 import type {Metering} from './useMetering';
 
-interface FinderPictureProps extends Pick<LiveAttitude, 'attitude'> {
-  finder: LiveFinder;
+export type Shown = Pick<LiveFinder, 'scene' | 'request'>;
+
+interface FinderPictureProps
+  extends Omit<LiveFinderInput, 'phoneLenses'>,
+    Pick<LiveAttitude, 'level'> {
+  /** Tells the shutter what is showing. */
+  ref: Ref<Shown>;
   camera: LiveCamera;
   handle: RefObject<FeedHandle | null>;
   metering: Metering;
-  picture: Size;
-  upright: boolean;
   onLookThrough: () => void;
 }
 
@@ -26,19 +33,36 @@ const TOO_WIDE_TITLE = text('tooWide.title');
 
 /** The live feed and all that lies over it. */
 export const FinderPicture = ({
-  finder,
+  ref,
   camera,
   handle,
   metering,
-  attitude,
-  picture,
-  upright,
+  level,
   onLookThrough,
+  ...input
 }: FinderPictureProps) => {
-  const {plan, scene, selection, request, zoomTo} = finder;
-  if (!plan) {
-    return null;
-  }
+  const {selection, picture, upright} = input;
+  const {plan, scene, request, moving, zoomTo} = useLiveFinder({
+    ...input,
+    phoneLenses: camera.lenses,
+  });
+  useImperativeHandle(ref, () => ({scene, request}), [scene, request]);
+  const {lens, zoom = 1} = request ?? {};
+  const feed = useMemo(
+    () =>
+      lens && (
+        <LiveFeed
+          ref={handle}
+          camera={camera}
+          lens={lens}
+          zoom={zoom}
+          picture={picture}
+          upright={upright}
+          scale={BACKDROP_SCALE}
+        />
+      ),
+    [handle, camera, lens, zoom, picture, upright],
+  );
   const meterAt = ({x, y}: Point, lock: boolean) =>
     metering.meter(
       {
@@ -59,19 +83,9 @@ export const FinderPicture = ({
         onLookThrough={onLookThrough}
         onTap={point => meterAt(point, false)}
         onHold={point => meterAt(point, true)}>
-        {request && (
-          <LiveFeed
-            ref={handle}
-            camera={camera}
-            lens={request.lens}
-            zoom={request.zoom}
-            picture={picture}
-            upright={upright}
-            scale={BACKDROP_SCALE}
-          />
-        )}
+        {feed}
       </LensPicture>
-      {scene.lines.level && <HorizonLevel attitude={attitude} />}
+      {scene.lines.level && <HorizonLevel {...level} />}
       {metering.spot && (
         <MeteringMark
           spot={metering.spot}
@@ -80,9 +94,7 @@ export const FinderPicture = ({
           underWarning={!!plan.tooWide}
         />
       )}
-      {selection.gesture && !scene.compare && (
-        <GestureReadout stop={plan.stop} />
-      )}
+      {moving && !scene.compare && <GestureReadout stop={plan.stop} />}
     </>
   );
 };

@@ -3,18 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 import {CameraTrouble} from '../../components/finder/CameraTrouble';
 import {FocalDial} from '../../components/finder/dial/FocalDial';
-import {stopOf} from '../../core/viewfinder/stops';
 import type {FeedHandle} from '../../device/ports/camera';
 import type {ActiveSetup} from '../../helpers/activeSetup';
 import {useLatest} from '../../helpers/latest';
+import {useLensSelection} from '../../helpers/lensSelection';
 import {useLiveCamera} from '../../helpers/liveCamera';
 import {isUpright, useMeasure} from '../../helpers/measure';
 import {useSend, useStored} from '../../helpers/state';
 import {finderChanged} from '../../store/finder';
+import {lensChosen} from '../../store/rigs';
 import type {Size} from '../../typings/geometry';
 import {FinderHeader} from './FinderHeader';
 import {FinderLayout} from './FinderLayout';
-import {FinderPicture} from './FinderPicture';
+import {FinderPicture, type Shown} from './FinderPicture';
 import {Readout} from './readout/Readout';
 import {DistanceSheet} from './sheets/DistanceSheet';
 import {LensSheet} from './sheets/LensSheet';
@@ -23,7 +24,6 @@ import {LastCapture} from './shutter/LastCapture';
 import {Shutter} from './shutter/Shutter';
 import {useAttitude} from './useAttitude';
 import {useFinderTools} from './useFinderTools';
-import {useLiveFinder} from './useLiveFinder';
 import {useMetering} from './useMetering';
 
 interface FinderScreenProps {
@@ -48,7 +48,7 @@ const sheet = StyleSheet.create({
 export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
   const {rig, mode, retired} = setup;
   const send = useSend();
-  const stored = useStored(state => state.finder);
+  const finder = useStored(state => state.finder);
   const upright = isUpright(screen);
   const landscape = screen.width > screen.height;
   const [picture, onPictureLayout] = useMeasure();
@@ -58,18 +58,24 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
 
   const camera = useLiveCamera();
   const handle = useRef<FeedHandle>(null);
-  const finder = useLiveFinder(setup, stored, camera.lenses, picture, upright);
+  const shown = useRef<Shown>(null);
+  const [busy, setBusy] = useState(false);
+  const selection = useLensSelection(
+    rig,
+    setup,
+    choice => send(lensChosen(choice)),
+    busy,
+  );
   const metering = useMetering(handle, camera.feed, upright);
-  const {attitude, words} = useAttitude();
-  const {scene, selection, request, busy, setBusy} = finder;
+  const {level, words} = useAttitude();
 
   const locked = !!metering.spot?.locked;
   const toggleCompare = useLatest(
-    () => busy || send(finderChanged({compare: !stored.compare})),
+    () => busy || send(finderChanged({compare: !finder.compare})),
   );
   const tools = useFinderTools({
     landscape,
-    compare: stored.compare,
+    compare: finder.compare,
     locked,
     onCompare: toggleCompare,
     onLines: useLatest(() => busy || setOpened('lines')),
@@ -82,6 +88,7 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
 
   const currentShot = useLatest(() => {
     const {feed} = camera;
+    const {scene, request} = shown.current as Shown;
     const caughtUp =
       feed &&
       feed.lens.id === request?.lens.id &&
@@ -90,7 +97,6 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
       scene,
       cameraName: rig.cameraName,
       modeLabel: rig.modeLabel,
-      upright,
       feed: caughtUp ? feed : null,
     };
   });
@@ -117,7 +123,7 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
               rig={rig}
               mode={mode}
               retired={retired}
-              lens={(camera.feed ?? request)?.lens}
+              lens={(camera.feed ?? shown.current?.request)?.lens}
             />
           }
           picture={
@@ -127,15 +133,9 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
               style={sheet.picture}>
               {picture && (
                 <FinderPicture
-                  {...{
-                    finder,
-                    camera,
-                    handle,
-                    metering,
-                    attitude,
-                    picture,
-                    upright,
-                  }}
+                  ref={shown}
+                  {...{rig, selection, finder, busy, picture, upright}}
+                  {...{camera, handle, metering, level}}
                   onLookThrough={toggleCompare}
                 />
               )}
@@ -144,9 +144,9 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
           }
           readout={
             <Readout
-              gate={rig}
-              stop={stopOf(rig, scene.choice)}
-              finder={stored}
+              rig={rig}
+              selection={selection}
+              finder={finder}
               tilt={words}
               stacked={
                 !landscape || (picture?.width ?? screen.width) < ONE_ROW_READOUT
@@ -182,7 +182,7 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
         <LensSheet
           {...panel}
           rig={rig}
-          focalMm={scene.choice.focalMm}
+          focalMm={setup.focalMm}
           onChoose={selection.controls.select}
         />
       )}

@@ -1,17 +1,11 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {KeyedLine} from '../../components/finder/marks/KeyedLine';
-import type {Attitude} from '../../device/ports/motion';
 import {FIXED} from '../../helpers/colours';
-
-interface HorizonLevelProps {
-  attitude: SharedValue<Attitude | null>;
-}
+import {OFTEN_MOVED} from '../../helpers/oftenMoved';
+import type {Lean, LiveAttitude} from './useAttitude';
 
 const BOX = {width: 160, height: 16, viewBox: '-80 -8 160 16'};
 const WINGS = 'M-60 0h44M16 0h44';
@@ -43,28 +37,37 @@ const Drawing = ({d, level = false}: {d: string; level?: boolean}) => (
   </Svg>
 );
 
-/** The wings lie along the true horizon, and the bubble sinks as the camera tilts up. Each turns bold and green when level. */
-export const HorizonLevel = memo(({attitude}: HorizonLevelProps) => {
+/** A mark, which turns bold and green while its lean is level. */
+const Indicator = ({d, lean}: {d: string; lean: Lean}) => {
+  const whenLevel = useAnimatedStyle(() => ({
+    opacity: Math.abs(lean.get() ?? 90) < LEVEL_WITHIN ? 1 : 0,
+  }));
+  return (
+    <>
+      <Drawing d={d} />
+      <Animated.View style={[sheet.layer, whenLevel]}>
+        <Drawing d={d} level />
+      </Animated.View>
+    </>
+  );
+};
+
+/** The wings lie along the true horizon, and the bubble sinks as the camera tilts up. */
+export const HorizonLevel = memo(({roll, tilt}: LiveAttitude['level']) => {
   const whole = useAnimatedStyle(() => ({
-    opacity: Math.abs(attitude.get()?.tilt ?? 90) < STEEPEST ? 1 : 0,
+    opacity: Math.abs(tilt.get() ?? 90) < STEEPEST ? 1 : 0,
   }));
   const wings = useAnimatedStyle(() => ({
-    transform: [{rotate: `${-(attitude.get()?.roll ?? 0)}deg`}],
+    transform: [{rotate: `${-(roll.get() ?? 0)}deg`}],
   }));
   const bubble = useAnimatedStyle(() => {
-    const travel = (attitude.get()?.tilt ?? 0) * BUBBLE_POINTS_PER_DEGREE;
+    const travel = (tilt.get() ?? 0) * BUBBLE_POINTS_PER_DEGREE;
     return {
       transform: [
         {translateY: Math.max(-BUBBLE_TRAVEL, Math.min(travel, BUBBLE_TRAVEL))},
       ],
     };
   });
-  const rollLevel = useAnimatedStyle(() => ({
-    opacity: Math.abs(attitude.get()?.roll ?? 90) < LEVEL_WITHIN ? 1 : 0,
-  }));
-  const tiltLevel = useAnimatedStyle(() => ({
-    opacity: Math.abs(attitude.get()?.tilt ?? 90) < LEVEL_WITHIN ? 1 : 0,
-  }));
   return (
     <Animated.View
       testID="level"
@@ -72,17 +75,13 @@ export const HorizonLevel = memo(({attitude}: HorizonLevelProps) => {
       <View style={sheet.layer}>
         <Drawing d={TICKS} />
       </View>
-      <Animated.View testID="level-wings" style={[sheet.layer, wings]}>
-        <Drawing d={WINGS} />
-        <Animated.View style={[sheet.layer, rollLevel]}>
-          <Drawing d={WINGS} level />
-        </Animated.View>
+      <Animated.View
+        testID="level-wings"
+        style={[sheet.layer, OFTEN_MOVED, wings]}>
+        <Indicator d={WINGS} lean={roll} />
       </Animated.View>
-      <Animated.View style={[sheet.layer, bubble]}>
-        <Drawing d={BUBBLE} />
-        <Animated.View style={[sheet.layer, tiltLevel]}>
-          <Drawing d={BUBBLE} level />
-        </Animated.View>
+      <Animated.View style={[sheet.layer, OFTEN_MOVED, bubble]}>
+        <Indicator d={BUBBLE} lean={tilt} />
       </Animated.View>
     </Animated.View>
   );

@@ -1,50 +1,44 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
-import type {FinderPlan} from '../../core/viewfinder/plan';
+import type {FinderPlan, FinderView} from '../../core/viewfinder/plan';
 import type {Stop} from '../../core/viewfinder/stops';
-import type {ActiveSetup} from '../../helpers/activeSetup';
 import {useFinderPlan} from '../../helpers/finderPlan';
-import {useLatest} from '../../helpers/latest';
-import {
-  useLensSelection,
-  type LensSelection,
-} from '../../helpers/lensSelection';
-import {useSend} from '../../helpers/state';
+import {useShownLens, type LensSelection} from '../../helpers/lensSelection';
 import type {FinderState} from '../../store/finder';
-import {lensChosen} from '../../store/rigs';
-import type {Size} from '../../typings/geometry';
-import type {FeedState, PhoneLens, Scene} from '../../typings/viewfinder';
+import type {FeedState, RigOptics, Scene} from '../../typings/viewfinder';
+
+export interface LiveFinderInput
+  extends Pick<FinderView, 'picture' | 'phoneLenses' | 'upright'> {
+  rig: RigOptics;
+  selection: LensSelection;
+  finder: FinderState;
+  /** True during a capture. */
+  busy: boolean;
+}
 
 export interface LiveFinder {
   scene: Scene;
-  selection: LensSelection;
-  plan: FinderPlan | null;
-  /** What the camera is asked for, which a pinch or a capture holds still. */
+  plan: FinderPlan;
+  /** What the camera is asked for, which a gesture or a capture holds still. */
   request: FeedState | null;
-  /** True during a capture. */
-  busy: boolean;
-  setBusy(busy: boolean): void;
+  moving: boolean;
   zoomTo(stop: Stop | null): void;
 }
 
 /** Joins the stored set-up, the gesture under way and the phone's lenses into one plan. */
-export const useLiveFinder = (
-  setup: ActiveSetup,
-  finder: FinderState,
-  phoneLenses: PhoneLens[],
-  picture: Size | null,
-  upright: boolean,
-): LiveFinder => {
-  const send = useSend();
-  const {rig} = setup;
-  const [busy, markBusy] = useState(false);
-  const selection = useLensSelection(
-    rig,
-    setup,
-    choice => send(lensChosen(choice)),
-    busy,
-  );
-  const {lensId, focalMm} = selection.choice;
+export const useLiveFinder = ({
+  rig,
+  selection,
+  finder,
+  busy,
+  picture,
+  phoneLenses,
+  upright,
+}: LiveFinderInput): LiveFinder => {
+  const {
+    choice: {lensId, focalMm},
+    gesture,
+  } = useShownLens(selection);
   const scene = useMemo(
     () => ({
       rig,
@@ -55,30 +49,30 @@ export const useLiveFinder = (
     [rig, lensId, focalMm, finder],
   );
 
-  const lastAsked = useRef<FeedState | null>(null);
-  const heldLens = selection.gesture ? lastAsked.current?.lens : undefined;
+  const last = useRef<{request: FeedState | null; busy: boolean}>({
+    request: null,
+    busy,
+  });
+  const heldLens = gesture ? last.current.request?.lens : undefined;
   const view = useMemo(
-    () =>
-      picture && {picture, phoneLenses, upright, heldLens, words: FINDER_WORDS},
-    [picture, phoneLenses, upright, heldLens],
+    // A frame shot in Lens Compare holds every lens, not only those zoomed in on.
+    () => ({
+      picture,
+      phoneLenses,
+      upright,
+      heldLens,
+      words: FINDER_WORDS,
+      ...(busy && {zoomedTo: null}),
+    }),
+    [picture, phoneLenses, upright, heldLens, busy],
   );
   const [plan, zoomTo] = useFinderPlan(scene, view);
 
-  const wasBusy = useRef(false);
   const request =
-    busy && wasBusy.current ? lastAsked.current : plan?.request ?? null;
+    busy && last.current.busy ? last.current.request : plan.request;
   useEffect(() => {
-    lastAsked.current = request;
-    wasBusy.current = busy;
+    last.current = {request, busy};
   });
 
-  const setBusy = useLatest((next: boolean) => {
-    markBusy(next);
-    // A frame shot in Lens Compare holds every lens, not only those zoomed in on.
-    if (next) {
-      zoomTo(null);
-    }
-  });
-
-  return {scene, selection, plan, request, busy, setBusy, zoomTo};
+  return {scene, plan, request, moving: !!gesture, zoomTo};
 };

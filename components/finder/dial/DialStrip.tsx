@@ -8,6 +8,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {lensName} from '../../../core/optics/lenses';
 import type {Stop} from '../../../core/viewfinder/stops';
+import {OFTEN_MOVED} from '../../../helpers/oftenMoved';
 import {Touchable} from '../../Touchable';
 import {finderText} from '../messages';
 import {CELL_SIZE, DialCell} from './DialCell';
@@ -98,7 +99,8 @@ export const DialStrip = memo(
       <GestureDetector gesture={drag}>
         <View style={[StyleSheet.absoluteFill, sheet.track]}>
           <View style={sheet.middle}>
-            <Animated.View style={[sheet.strip, !vertical && sheet.row, slide]}>
+            <Animated.View
+              style={[sheet.strip, OFTEN_MOVED, !vertical && sheet.row, slide]}>
               {stops.map(stop => (
                 <DialStop
                   key={stop.key}

@@ -10,8 +10,8 @@ import {GateMarks} from './GateMarks';
 import {KeyedLine} from './KeyedLine';
 import {boxPath, hatchPath, insetBoxPath, thirdsPath} from './paths';
 
-interface FinderMarksProps {
-  plan: FinderPlan;
+export interface FinderMarksProps {
+  plan: Pick<FinderPlan, 'subject' | 'seen' | 'frame' | 'lines' | 'comparison'>;
   lines: Pick<FrameLineSet, 'grid' | 'safeAreas'>;
 }
 

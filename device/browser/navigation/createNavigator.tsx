@@ -1,7 +1,7 @@
 import {memo, useSyncExternalStore, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ScreenName, ScreenRole, TabName} from '../../../typings/screens';
-import {observable} from '../../local/observable';
+import {observable} from '../../../core/observable';
 import type {
   HostedScreenProps,
   NavigationPort,

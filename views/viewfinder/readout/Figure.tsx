@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {Touchable} from '../../../components/Touchable';
 import {FIXED, TOUCH_SIZE} from '../../../helpers/colours';
@@ -29,16 +29,6 @@ export const figureSheet = StyleSheet.create({
   },
 });
 
-const Caption = memo(
-  ({caption, editable}: {caption: string; editable: boolean}) => (
-    <Text
-      {...FIGURE_TEXT}
-      style={[figureSheet.caption, editable && figureSheet.editable]}>
-      {caption}
-    </Text>
-  ),
-);
-
 /** A value under its caption. */
 export const Figure = ({caption, centred, onPress, children}: FigureProps) => {
   const Box = onPress ? Touchable : View;
@@ -47,7 +37,11 @@ export const Figure = ({caption, centred, onPress, children}: FigureProps) => {
       accessible
       onPress={onPress}
       style={[figureSheet.figure, centred && figureSheet.centred]}>
-      <Caption caption={caption} editable={!!onPress} />
+      <Text
+        {...FIGURE_TEXT}
+        style={[figureSheet.caption, onPress && figureSheet.editable]}>
+        {caption}
+      </Text>
       {children}
     </Box>
   );

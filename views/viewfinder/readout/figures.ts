@@ -13,33 +13,34 @@ import type {Gate} from '../../../typings/camera';
 import type {Size} from '../../../typings/geometry';
 import type {Units} from '../../../typings/settings';
 
+type FigureName = 'gateAngles' | 'frameAngles' | 'fullFrame' | 'frameSize';
+
 const angles = ({width, height}: Size) =>
   `${angleAcross(width).toFixed(1)}° × ${angleAcross(height).toFixed(1)}°`;
 
-/** Whole metres or inches are too coarse for an insert, and decimals are noise on a wide shot. */
+/** Centimetres are too coarse for an insert, and noise on a wide shot. */
 const lengths = ({width, height}: Size, units: Units) => {
   const places = height < 0.1 ? 3 : width < 10 ? 2 : 1;
-  return `${formatLength(width, units, places).replace(
-    ' m',
-    '',
-  )} × ${formatLength(height, units, places)}`;
+  const [across, down] = [width, height].map(side =>
+    formatLength(side, units, places),
+  );
+  return `${across.replace(' m', '')} × ${down}`;
 };
 
+/** Each of the readout's figures, as a function of the lens. */
 export const figuresFor = (
   gate: Gate,
-  {focalMm, squeeze}: Stop,
   finder: FinderState,
   units: Units,
-): Record<'gateAngles' | 'frameAngles' | 'fullFrame' | 'frameSize', string> => {
-  const field = fieldOf(gate, focalMm, squeeze);
-  const frame = mainFrameIn(field, finder);
+): Record<FigureName, (stop: Stop) => string> => {
+  const field = ({focalMm, squeeze}: Stop) => fieldOf(gate, focalMm, squeeze);
+  const frame = (stop: Stop) => mainFrameIn(field(stop), finder);
   return {
-    gateAngles: angles(field),
-    frameAngles: angles(frame),
-    fullFrame: `${trimDecimals(
-      fullFrameEquivalent(gate, focalMm, squeeze),
-      1,
-    )} mm`,
-    frameSize: lengths(scaleSize(frame, finder.subjectDistanceM), units),
+    gateAngles: stop => angles(field(stop)),
+    frameAngles: stop => angles(frame(stop)),
+    fullFrame: ({focalMm, squeeze}) =>
+      `${trimDecimals(fullFrameEquivalent(gate, focalMm, squeeze), 1)} mm`,
+    frameSize: stop =>
+      lengths(scaleSize(frame(stop), finder.subjectDistanceM), units),
   };
 };
