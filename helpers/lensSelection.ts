@@ -8,7 +8,8 @@ import {useDevice} from './device';
 import {useLatest} from './latest';
 
 interface Moving {
-  gesture: 'pinch' | 'dial';
+  /** Null for a tap, between its showing and its being stored. */
+  gesture: 'pinch' | 'dial' | null;
   choice: LensChoice;
 }
 
@@ -35,7 +36,7 @@ export interface LensSelection {
 export const useShownLens = ({
   settled,
   live,
-}: LensSelection): {choice: LensChoice; gesture: Moving['gesture'] | null} =>
+}: LensSelection): {choice: LensChoice; gesture: Moving['gesture']} =>
   useSyncExternalStore(live.subscribe, live.get) ?? {
     choice: settled,
     gesture: null,
@@ -61,26 +62,20 @@ export const useLensSelection = (
   const latest = useRef<Moving | null>(null);
   const show = useLatest(() => live.set(latest.current));
 
-  const move = (gesture: Moving['gesture'], choice: LensChoice) => {
+  const move = (gesture: Moving['gesture'], {lensId, focalMm}: LensChoice) => {
+    const choice = {lensId, focalMm};
     const last = latest.current?.choice;
     if (frozen || (last && same(last, choice))) {
       return;
     }
     latest.current = {gesture, choice};
-    if (choice.lensId === last?.lensId) {
+    if (gesture === 'pinch' && lensId === last?.lensId) {
       // Each finger may report apart, and a running zoom needs only one render a frame.
       requestAnimationFrame(show);
     } else {
       show();
     }
   };
-
-  const select = useLatest(({lensId, focalMm}: LensChoice) => {
-    if (!frozen) {
-      onZoom.current = true;
-      onChoose({lensId, focalMm});
-    }
-  });
 
   const pinchBy = useLatest((factor: number) => {
     pinch.current ??= followPinch(stops, stopOf(rig, settled), onZoom.current);
@@ -103,11 +98,18 @@ export const useLensSelection = (
     if (last) {
       const {gesture, choice} = last;
       const stayed = onZoom.current && choice.lensId === settled.lensId;
-      select(choice);
+      onChoose(choice);
       // Pushing against a zoom's end hands the pinch back to the primes.
-      onZoom.current = gesture === 'dial' || (stayed && !same(choice, settled));
+      onZoom.current =
+        gesture !== 'pinch' || (stayed && !same(choice, settled));
       show();
     }
+  });
+
+  // Shown first and stored after, since storing renders the whole screen.
+  const select = useLatest((choice: LensChoice) => {
+    move(null, choice);
+    setTimeout(release);
   });
 
   const controls = useMemo(

@@ -79,7 +79,7 @@ export const LensPicture = (props: LensPictureProps) => {
         plan={plan}
         picture={picture}
         lines={lines}
-        easing={pinching && !stop.zoom}>
+        pinching={pinching}>
         {children}
       </PictureLayers>
       <PictureTouch

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import type {FinderPlan} from '../../core/viewfinder/plan';
+import {OFTEN_MOVED} from '../../helpers/oftenMoved';
 import type {Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
 import {FinderMarks, type FinderMarksProps} from './marks/FinderMarks';
@@ -13,8 +14,7 @@ interface PictureLayersProps {
   plan: FinderPlan;
   picture: Size;
   lines: FrameLineSet;
-  /** Eases a change of scale, where otherwise it shows at once. */
-  easing: boolean;
+  pinching: boolean;
   children: ReactNode;
 }
 
@@ -80,9 +80,11 @@ export const PictureLayers = ({
   plan,
   picture,
   lines,
-  easing,
+  pinching,
   children,
 }: PictureLayersProps) => {
+  // A pinch eases from prime to prime. Any other switch shows at once.
+  const easing = pinching && !plan.stop.zoom;
   const lastRest = useRef(plan.scale);
   const rest = easing ? lastRest.current : plan.scale;
   useEffect(() => {
@@ -92,7 +94,7 @@ export const PictureLayers = ({
   const {subject, seen, frame, comparison} = plan;
   return (
     <>
-      <View style={scaled(rest / BACKDROP_SCALE)}>
+      <View style={[scaled(rest / BACKDROP_SCALE), pinching && OFTEN_MOVED]}>
         <Eased {...growth}>{children}</Eased>
       </View>
       <Surround picture={picture} subject={subject} surround={lines.surround} />
