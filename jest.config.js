@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Libraries that ship untranspiled.
 const TRANSPILE = [
   '@react-native[^/]*',
@@ -29,6 +31,8 @@ const common = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILE.join('|')})/)`],
+  // A global is slow to reach from Jest's sandbox, and pixel loops reach this one millions of times.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };
 
@@ -36,6 +40,9 @@ const testsIn = folders => [`<rootDir>/tests/@(${folders})/**/*.test.js`];
 
 module.exports = {
   testTimeout: 120000,
+  // Jest's default is one worker on two cores.
+  maxWorkers: Math.max(2, Math.min(availableParallelism() - 1, 6)),
+  testSequencer: './tests/support/slowFirst.js',
   projects: [
     {
       ...common,

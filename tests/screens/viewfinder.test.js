@@ -191,6 +191,7 @@ test('a screen reader steps the dial through every lens', async () => {
     fireEvent(screen.getByLabelText('Focal length'), 'accessibilityAction', {
       nativeEvent: {actionName},
     });
+    await settle();
     heard.push(screen.getByLabelText('Focal length').props['aria-valuetext']);
   }
   expect(heard).toEqual([

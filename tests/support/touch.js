@@ -1,4 +1,5 @@
 const FRAME_MS = 16;
+const REST_MS = 120;
 
 const middleOf = ({x, y, width, height}) => ({
   x: x + width / 2,
@@ -26,6 +27,8 @@ const fingersOn = async page => {
     }
     await Promise.all(moves);
     if (lift) {
+      // Chromium takes a moving finger's lift for a fling, and swallows the next tap.
+      await pause(REST_MS);
       await send('touchEnd', []);
     }
   };

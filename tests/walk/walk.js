@@ -115,13 +115,17 @@ exports.walk = async (page, {steps, seed, onScreen}) => {
     return page.evaluate(inspect);
   };
 
+  // In a browser, Open settings reloads the page.
+  const surveyOnceLoaded = () =>
+    survey().catch(() => page.waitForLoadState().then(survey));
+
   for (let step = 0; step < steps; step++) {
-    let state = await survey();
+    let state = await surveyOnceLoaded();
     const isNew = fault => !faults.has(`${state.screen}: ${fault}`);
     // A screen that is still opening gets time to settle before it is blamed.
     for (let wait = 0; wait < 15 && state.faults.some(isNew); wait++) {
       await page.waitForTimeout(100);
-      state = await survey();
+      state = await surveyOnceLoaded();
     }
     for (const fault of [...state.faults, ...page.errors.splice(0)].filter(
       isNew,
