@@ -5,6 +5,7 @@ import {Copy} from '../components/Copy';
 import {commonText} from '../components/messages';
 import {FIXED, GUTTER, themedSheet} from '../helpers/colours';
 import {ConfirmContext, type Question} from '../helpers/confirm';
+import {useBackButton} from '../helpers/navigation';
 
 interface ConfirmHostProps {
   children: ReactNode;
@@ -42,6 +43,7 @@ export const ConfirmHost = ({children}: ConfirmHostProps) => {
       question?.onConfirm();
     }
   };
+  useBackButton(question && (() => answer(false)));
   return (
     <ConfirmContext value={ask}>
       <View aria-hidden={!!question} style={sheet.screen}>
@@ -59,7 +61,7 @@ export const ConfirmHost = ({children}: ConfirmHostProps) => {
               />
               <ActionButton
                 title={question.action}
-                look="danger"
+                look={question.harmless ? 'plain' : 'danger'}
                 onPress={() => answer(true)}
               />
             </View>

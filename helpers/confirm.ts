@@ -5,6 +5,8 @@ export interface Question {
   detail?: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** Draws that button as an ordinary one, where nothing is lost. */
+  harmless?: boolean;
   onConfirm: () => void;
 }
 

@@ -15,10 +15,8 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
-export const TOOL_WIDTH = 62;
-
 const sheet = StyleSheet.create({
-  button: {width: TOOL_WIDTH, height: 56, alignItems: 'center', gap: 2},
+  button: {width: 62, height: 56, alignItems: 'center', gap: 2},
   title: {color: FIXED.onBar, fontSize: 12},
   on: {color: FIXED.amber, fontWeight: '700'},
 });

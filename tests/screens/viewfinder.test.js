@@ -155,6 +155,7 @@ test('frame lines are remembered, and the angle of view stays the gate’s', asy
   await press('Lines');
   await press('2.39');
   await press('95%');
+  await press('Custom…');
   await type('Custom ratio', '5');
   await press('Add');
   expect(screen.getByText('5 is outside 0.5 to 4.')).toBeVisible();

@@ -68,7 +68,7 @@ export const anyRig = fc
     rigOf(width, width / shape, lenses, rigSqueeze),
   );
 
-export const anyLines = fc
+const anyLines = fc
   .record({
     ratios: fc.uniqueArray(
       fc.oneof(

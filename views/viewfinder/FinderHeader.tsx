@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
 import {Glyph} from '../../components/Glyph';
 import {Touchable} from '../../components/Touchable';
 import type {ResolvedRig} from '../../helpers/activeSetup';
@@ -7,10 +8,13 @@ import {FIXED, TOUCH_SIZE} from '../../helpers/colours';
 import {useNavigator} from '../../helpers/navigation';
 import type {PhoneLens} from '../../typings/viewfinder';
 import {text} from './messages';
+import {TiltFigure} from './readout/TiltFigure';
 
 interface FinderHeaderProps extends ResolvedRig {
   /** The phone lens in use. */
   lens?: PhoneLens;
+  /** Given when the readout's one row has no room for it. */
+  tilt?: SharedValue<string>;
 }
 
 const sheet = StyleSheet.create({
@@ -28,6 +32,7 @@ const sheet = StyleSheet.create({
     fontSize: 14,
     fontWeight: '700',
   },
+  tilt: {flexDirection: 'row', width: 100},
   trust: {fontSize: 13},
   calibrated: {color: FIXED.goodOnBar},
   reported: {color: FIXED.onBar},
@@ -36,7 +41,7 @@ const sheet = StyleSheet.create({
 
 /** The camera and mode, and how far the phone's own angle can be trusted. */
 export const FinderHeader = memo(
-  ({rig, mode, retired, lens}: FinderHeaderProps) => {
+  ({rig, mode, retired, lens, tilt}: FinderHeaderProps) => {
     const {open} = useNavigator();
     const caveat = retired
       ? text('header.retired')
@@ -59,6 +64,11 @@ export const FinderHeader = memo(
           </Text>
           <Glyph name="chevron-down" colour={FIXED.mutedOnBar} size={14} />
         </Touchable>
+        {tilt && (
+          <View style={sheet.tilt}>
+            <TiltFigure words={tilt} />
+          </View>
+        )}
         {lens && trust && (
           <Touchable
             aria-label={text('header.calibrate', {lens: lens.name, trust})}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 
 interface FinderLayoutProps {
   landscape: boolean;
@@ -43,7 +44,7 @@ export const FinderLayout = ({
   shutter,
   lastCapture,
 }: FinderLayoutProps) => (
-  <View style={[sheet.fill, landscape && sheet.row]}>
+  <SafeAreaView style={[sheet.fill, landscape && sheet.row]}>
     {landscape && (
       <View style={sheet.rail}>
         {tools[0]}
@@ -64,5 +65,5 @@ export const FinderLayout = ({
         {lastCapture}
       </View>
     </View>
-  </View>
+  </SafeAreaView>
 );

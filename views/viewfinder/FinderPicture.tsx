@@ -4,19 +4,21 @@ import {LiveFeed} from '../../components/finder/LiveFeed';
 import type {FeedHandle} from '../../device/ports/camera';
 import type {LiveCamera} from '../../helpers/liveCamera';
 import type {Point} from '../../typings/geometry';
+import type {FeedState, PhoneLens, Scene} from '../../typings/viewfinder';
 import {GestureReadout} from './GestureReadout';
 import {HorizonLevel} from './HorizonLevel';
 import {text} from './messages';
 import {MeteringMark} from './MeteringMark';
 import type {LiveAttitude} from './useAttitude';
-import {
-  useLiveFinder,
-  type LiveFinder,
-  type LiveFinderInput,
-} from './useLiveFinder';
+import {useLiveFinder, type LiveFinderInput} from './useLiveFinder';
 import type {Metering} from './useMetering';
 
-export type Shown = Pick<LiveFinder, 'scene' | 'request'>;
+export interface Shown {
+  scene: Scene;
+  phoneLens?: PhoneLens;
+  /** Null until the camera has caught up with the lens and zoom asked of it. */
+  feed: FeedState | null;
+}
 
 interface FinderPictureProps
   extends Omit<LiveFinderInput, 'phoneLenses'>,
@@ -28,6 +30,11 @@ interface FinderPictureProps
   metering: Metering;
   onLookThrough: () => void;
 }
+
+const hasCaughtUp = (feed: FeedState | null, asked: FeedState | null) =>
+  !!feed &&
+  feed.lens.id === asked?.lens.id &&
+  Math.abs(feed.zoom / asked.zoom - 1) < 0.01;
 
 const TOO_WIDE_TITLE = text('tooWide.title');
 
@@ -46,7 +53,11 @@ export const FinderPicture = ({
     ...input,
     phoneLenses: camera.lenses,
   });
-  useImperativeHandle(ref, () => ({scene, request}), [scene, request]);
+  useImperativeHandle(ref, () => ({
+    scene,
+    phoneLens: request?.lens,
+    feed: hasCaughtUp(camera.feed, request) ? camera.feed : null,
+  }));
   const {lens, zoom = 1} = request ?? {};
   const feed = useMemo(
     () =>

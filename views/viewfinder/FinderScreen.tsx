@@ -1,6 +1,5 @@
 import {memo, useCallback, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {EdgeInsets} from 'react-native-safe-area-context';
 import {CameraTrouble} from '../../components/finder/CameraTrouble';
 import {FocalDial} from '../../components/finder/dial/FocalDial';
 import type {FeedHandle} from '../../device/ports/camera';
@@ -29,23 +28,21 @@ import {useMetering} from './useMetering';
 interface FinderScreenProps {
   setup: ActiveSetup;
   screen: Size;
-  insets: EdgeInsets;
 }
 
 /** Narrower than this, in points, the readout takes two rows. */
-const ONE_ROW_READOUT = 600;
+const ONE_ROW_READOUT = 515;
 const MIDDLE = {x: 0, y: 0};
 
-// A lens switch leaves these alone.
+// The camera's reports during a pinch leave these alone.
 const StillShutter = memo(Shutter);
 const StillLastCapture = memo(LastCapture);
 
 const sheet = StyleSheet.create({
-  fill: {flex: 1},
   picture: {flex: 1, overflow: 'hidden'},
 });
 
-export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
+export const FinderScreen = ({setup, screen}: FinderScreenProps) => {
   const {rig, mode, retired} = setup;
   const send = useSend();
   const finder = useStored(state => state.finder);
@@ -86,96 +83,76 @@ export const FinderScreen = ({setup, screen, insets}: FinderScreenProps) => {
     ),
   });
 
-  const currentShot = useLatest(() => {
-    const {feed} = camera;
-    const {scene, request} = shown.current as Shown;
-    const caughtUp =
-      feed &&
-      feed.lens.id === request?.lens.id &&
-      Math.abs(feed.zoom / request.zoom - 1) < 0.01;
-    return {
-      scene,
-      cameraName: rig.cameraName,
-      modeLabel: rig.modeLabel,
-      feed: caughtUp ? feed : null,
-    };
-  });
+  const currentShot = useLatest(() => ({
+    ...(shown.current as Shown),
+    cameraName: rig.cameraName,
+    modeLabel: rig.modeLabel,
+  }));
+  const stacked = !landscape || (picture ?? screen).width < ONE_ROW_READOUT;
   const failed = camera.status === 'failed';
   const close = useCallback(() => setOpened(null), []);
   const panel = {landscape, onClose: close};
 
   return (
     <>
-      <View
-        style={[
-          sheet.fill,
-          {
-            paddingTop: insets.top,
-            paddingRight: insets.right,
-            paddingBottom: insets.bottom,
-            paddingLeft: insets.left,
-          },
-        ]}>
-        <FinderLayout
-          landscape={landscape}
-          header={
-            <FinderHeader
-              rig={rig}
-              mode={mode}
-              retired={retired}
-              lens={(camera.feed ?? shown.current?.request)?.lens}
-            />
-          }
-          picture={
-            <View
-              testID="picture"
-              onLayout={onPictureLayout}
-              style={sheet.picture}>
-              {picture && (
-                <FinderPicture
-                  ref={shown}
-                  {...{rig, selection, finder, busy, picture, upright}}
-                  {...{camera, handle, metering, level}}
-                  onLookThrough={toggleCompare}
-                />
-              )}
-              <CameraTrouble camera={camera} />
-            </View>
-          }
-          readout={
-            <Readout
-              rig={rig}
-              selection={selection}
-              finder={finder}
-              tilt={words}
-              stacked={
-                !landscape || (picture?.width ?? screen.width) < ONE_ROW_READOUT
-              }
-              onLens={useLatest(() => busy || setOpened('lens'))}
-              onDistance={useLatest(() => setOpened('distance'))}
-            />
-          }
-          dial={
-            <FocalDial
-              rig={rig}
-              selection={selection}
-              vertical={landscape}
-              phoneLenses={camera.lenses}
-              upright={upright}
-            />
-          }
-          tools={tools}
-          shutter={
-            <StillShutter
-              feed={handle}
-              currentShot={currentShot}
-              failed={failed}
-              onBusy={setBusy}
-            />
-          }
-          lastCapture={<StillLastCapture />}
-        />
-      </View>
+      <FinderLayout
+        landscape={landscape}
+        header={
+          <FinderHeader
+            rig={rig}
+            mode={mode}
+            retired={retired}
+            lens={camera.feed?.lens ?? shown.current?.phoneLens}
+            tilt={stacked ? undefined : words}
+          />
+        }
+        picture={
+          <View
+            testID="picture"
+            onLayout={onPictureLayout}
+            style={sheet.picture}>
+            {picture && (
+              <FinderPicture
+                ref={shown}
+                {...{rig, selection, finder, busy, picture, upright}}
+                {...{camera, handle, metering, level}}
+                onLookThrough={toggleCompare}
+              />
+            )}
+            <CameraTrouble camera={camera} />
+          </View>
+        }
+        readout={
+          <Readout
+            rig={rig}
+            selection={selection}
+            finder={finder}
+            tilt={words}
+            stacked={stacked}
+            onLens={useLatest(() => busy || setOpened('lens'))}
+            onDistance={useLatest(() => setOpened('distance'))}
+          />
+        }
+        dial={
+          <FocalDial
+            rig={rig}
+            selection={selection}
+            vertical={landscape}
+            phoneLenses={camera.lenses}
+            upright={upright}
+          />
+        }
+        tools={tools}
+        shutter={
+          <StillShutter
+            feed={handle}
+            currentShot={currentShot}
+            failed={failed}
+            onBusy={setBusy}
+          />
+        }
+        lastCapture={<StillLastCapture />}
+      />
       {opened === 'lines' && <LinesSheet {...panel} />}
       {opened === 'distance' && <DistanceSheet {...panel} />}
       {opened === 'lens' && (

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useActiveSetup} from '../../helpers/activeSetup';
 import {FIXED} from '../../helpers/colours';
 import {useMeasure} from '../../helpers/measure';
@@ -11,13 +10,10 @@ const sheet = StyleSheet.create({
 
 export const Viewfinder = () => {
   const setup = useActiveSetup();
-  const insets = useSafeAreaInsets();
   const [screen, onLayout] = useMeasure();
   return (
     <View testID="camera-screen" onLayout={onLayout} style={sheet.screen}>
-      {setup && screen && (
-        <FinderScreen setup={setup} screen={screen} insets={insets} />
-      )}
+      {setup && screen && <FinderScreen setup={setup} screen={screen} />}
     </View>
   );
 };

@@ -25,6 +25,7 @@ export const text = defineTexts('viewfinder', {
   'lock.refused': 'The camera could not lock focus and exposure.',
   'lines.title': 'Frame lines',
   'lines.ratios': 'Ratios · the first chosen is the main frame',
+  'lines.customChip': 'Custom…',
   'lines.custom': 'Custom ratio',
   'lines.extraction': 'Extraction',
   'lines.extractionOff': 'Off',

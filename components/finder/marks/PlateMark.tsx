@@ -17,7 +17,7 @@ const LOOKS = {
 };
 
 /** A browser sets SVG text in a serif unless told otherwise. */
-export const SVG_FONT = Platform.select({
+const SVG_FONT = Platform.select({
   web: 'Roboto, Helvetica, Arial, sans-serif',
 });
 

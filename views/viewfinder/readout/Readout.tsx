@@ -113,7 +113,6 @@ export const Readout = memo(
       </Touchable>
     );
     const fullFrame = figure(captions.fullFrame, figures.fullFrame);
-    const level = <TiltFigure words={tilt} centred={stacked} />;
     const field = (
       <>
         {figure(captions.angle, figures.gateAngles, {testID: 'readout-angle'})}
@@ -127,7 +126,7 @@ export const Readout = memo(
         <View style={sheet.row}>
           {fullFrame}
           {lens}
-          {level}
+          <TiltFigure words={tilt} />
         </View>
         <View style={sheet.row}>{field}</View>
       </View>
@@ -136,7 +135,6 @@ export const Readout = memo(
         {lens}
         {field}
         {fullFrame}
-        {level}
       </View>
     );
   },

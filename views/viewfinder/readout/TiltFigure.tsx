@@ -9,23 +9,21 @@ import {Figure, FIGURE_TEXT, figureSheet} from './Figure';
 
 interface TiltFigureProps {
   words: SharedValue<string>;
-  centred: boolean;
 }
 
 // Only an input's text can change without a React render.
 const LiveText = Animated.createAnimatedComponent(TextInput);
 
 const sheet = StyleSheet.create({
-  live: {width: '100%', padding: 0, pointerEvents: 'none'},
-  centred: {textAlign: 'center'},
+  live: {width: '100%', padding: 0, textAlign: 'center', pointerEvents: 'none'},
 });
 
-export const TiltFigure = memo(({words, centred}: TiltFigureProps) => {
+export const TiltFigure = memo(({words}: TiltFigureProps) => {
   const live = useAnimatedProps(
     () => ({text: words.get(), defaultValue: words.get()} as TextInputProps),
   );
   return (
-    <Figure caption={text('readout.tilt')} centred={centred}>
+    <Figure caption={text('readout.tilt')} centred>
       <LiveText
         testID="readout-tilt"
         aria-label={text('readout.tilt')}
@@ -33,7 +31,7 @@ export const TiltFigure = memo(({words, centred}: TiltFigureProps) => {
         tabIndex={-1}
         animatedProps={live}
         maxFontSizeMultiplier={FIGURE_TEXT.maxFontSizeMultiplier}
-        style={[figureSheet.value, sheet.live, centred && sheet.centred]}
+        style={[figureSheet.value, sheet.live]}
       />
     </Figure>
   );

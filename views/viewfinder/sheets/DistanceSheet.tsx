@@ -18,7 +18,6 @@ export const DistanceSheet = (panel: FinderSheetProps) => {
         label={text('distance.label')}
         rule={DISTANCE}
         initial={distance}
-        autoFocus
         actions={[{title: text('distance.use'), take}]}
       />
     </FinderSheet>

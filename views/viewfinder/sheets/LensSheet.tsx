@@ -53,7 +53,6 @@ export const LensSheet = ({
         label={text('lens.focal')}
         rule={FOCAL_LENGTH}
         initial={shown}
-        autoFocus
         actions={[
           {title: text('lens.use'), take: lookThrough},
           {title: text('lens.add'), take: add},

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Chips} from '../../../components/forms/Chips';
 import {commonText} from '../../../components/messages';
 import {ASPECT_RATIO} from '../../../core/input/rules';
@@ -12,6 +13,8 @@ import {text} from '../messages';
 import {FinderSheet, type FinderSheetProps} from './FinderSheet';
 import {NumberPrompt} from './NumberPrompt';
 
+// The chip that asks for a ratio.
+const CUSTOM = 0;
 const EXTRACTIONS = [100, 95, 90, 80] as const;
 const AIDS = ['fill', 'safeAreas', 'grid', 'level'] as const;
 const SURROUNDS = ['clear', 'dim', 'black'] as const;
@@ -24,14 +27,32 @@ export const LinesSheet = (panel: FinderSheetProps) => {
     ...(finder.custom ? [finder.custom] : []),
     ...finder.ratios,
   ]);
+  const [typing, setTyping] = useState(false);
+  const addCustom = (ratio: number) => {
+    send(customRatioSet(ratio));
+    setTyping(false);
+  };
   return (
     <FinderSheet {...panel} title={text('lines.title')}>
       <Chips
         label={text('lines.ratios')}
-        options={[...ratios].map(value => ({value, title: ratioName(value)}))}
-        chosen={finder.ratios}
-        onPress={ratio => send(ratioToggled(ratio))}
+        options={[
+          ...[...ratios].map(value => ({value, title: ratioName(value)})),
+          {value: CUSTOM, title: text('lines.customChip')},
+        ]}
+        chosen={typing ? [...finder.ratios, CUSTOM] : finder.ratios}
+        onPress={ratio =>
+          ratio === CUSTOM ? setTyping(!typing) : send(ratioToggled(ratio))
+        }
       />
+      {typing && (
+        <NumberPrompt
+          label={text('lines.custom')}
+          rule={ASPECT_RATIO}
+          initial={finder.custom}
+          actions={[{title: commonText('action.add'), take: addCustom}]}
+        />
+      )}
       <Chips
         label={text('lines.extraction')}
         options={EXTRACTIONS.map(value => ({
@@ -55,19 +76,6 @@ export const LinesSheet = (panel: FinderSheetProps) => {
         }))}
         chosen={finder.surround}
         onPress={surround => send(finderChanged({surround}))}
-      />
-      <NumberPrompt
-        label={text('lines.custom')}
-        rule={ASPECT_RATIO}
-        initial={finder.custom}
-        actions={[
-          {
-            title: commonText('action.add'),
-            take: ratio => {
-              send(customRatioSet(ratio));
-            },
-          },
-        ]}
       />
     </FinderSheet>
   );

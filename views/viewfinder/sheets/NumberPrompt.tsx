@@ -15,7 +15,6 @@ interface NumberPromptProps {
   label: string;
   rule: NumberRule;
   initial: number | null;
-  autoFocus?: boolean;
   /** The first is the main one, which the return key also takes. */
   actions: PromptAction[];
 }
@@ -31,7 +30,6 @@ export const NumberPrompt = ({
   label,
   rule,
   initial,
-  autoFocus,
   actions,
 }: NumberPromptProps) => {
   const numbers = useNumberReader();
@@ -54,7 +52,7 @@ export const NumberPrompt = ({
         rule={rule}
         value={typed}
         error={error}
-        autoFocus={autoFocus}
+        autoFocus
         onChangeText={next => {
           setTyped(next);
           setError(undefined);
