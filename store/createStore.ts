@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {Device} from '../device/ports/device';
+import {calculatorEntriesSlice} from './calculatorEntries';
 import {calibrationsShape, calibrationsSlice} from './calibrations';
 import {capturesShape, capturesSlice} from './captures';
 import {entitlementSlice} from './entitlement';
@@ -73,6 +74,7 @@ export const createToolkitStore = (device: Device) => {
     rateCards: stored(rateCardsSlice, rateCardsShape),
     locations: stored(locationsSlice, locationsShape),
     sun: stored(sunSlice, sunShape),
+    calculatorEntries: calculatorEntriesSlice.reducer,
     entitlement: entitlementSlice.reducer,
     notice: noticeSlice.reducer,
     storageHealth: storageHealthSlice.reducer,

@@ -78,6 +78,29 @@ test('defaults follow the active format and lens, and other typing stays', async
   expect(field('CoC (mm)')).toHaveDisplayValue('0.019');
 });
 
+test('typing outlasts the screen, and a typed lens gives way to the next one chosen', async () => {
+  const {store} = await openCalculator('depthOfField');
+  const choose = focalMm =>
+    act(() => store.dispatch(lensChosen({lensId: null, focalMm})));
+  const reopen = async id => {
+    await press('Back');
+    await press(titleOf(id));
+  };
+  await type('Distance', '9\'6"');
+  await type('Focal length (mm)', '40');
+  await reopen('fieldOfView');
+  expect(field('Distance')).toHaveDisplayValue('3 m');
+  await reopen('depthOfField');
+  expect(field('Focal length (mm)')).toHaveDisplayValue('40');
+
+  await press('Back');
+  choose(50);
+  choose(35);
+  await press(titleOf('depthOfField'));
+  expect(field('Focal length (mm)')).toHaveDisplayValue('35');
+  expect(field('Distance')).toHaveDisplayValue('9\'6"');
+});
+
 test('a change of units never turns typed metres into feet', async () => {
   const {store} = await openCalculator('depthOfField');
   await type('Distance', '7');

@@ -4,12 +4,13 @@ import {Page} from '../../components/Page';
 import {useActiveSetup} from '../../helpers/activeSetup';
 import {useNavigator} from '../../helpers/navigation';
 import {useProGate} from '../../helpers/pro';
-import {useStored} from '../../helpers/state';
+import {useSend, useStored} from '../../helpers/state';
 import {useNumberReader} from '../../helpers/typing';
+import {fieldEntered} from '../../store/calculatorEntries';
 import type {ScreenProps} from '../../typings/screens';
 import {CalculatorForm} from './CalculatorForm';
 import {CALCULATORS} from './catalogue';
-import {evaluate, type Entries, type Line} from './form/evaluate';
+import {evaluate, type Line} from './form/evaluate';
 import {FormatChooser} from './FormatChooser';
 import {calculatorText as say} from './messages';
 
@@ -22,18 +23,16 @@ export const Calculator = ({calculatorId}: ScreenProps['Calculator']) => {
   const setup = useActiveSetup();
   const numbers = useNumberReader();
   const mainsHz = useStored(state => state.settings.mainsHz);
-  const [entries, setEntries] = useState<Entries>({});
+  const send = useSend();
+  const entries = useStored(state => state.calculatorEntries[id]) ?? {};
   const [choosingFor, setChoosingFor] = useState<Line | null>(null);
 
   const title = say(`title.${id}`);
   const pickCamera = () => open('CameraPicker', {});
   const enter = useCallback(
     ({name, field}: Line, text: string) =>
-      setEntries(before => ({
-        ...before,
-        [name]: {text, replaces: field.preset},
-      })),
-    [],
+      send(fieldEntered({id, name, entry: {text, replaces: field.preset}})),
+    [send, id],
   );
 
   if (pro && !isPro) {

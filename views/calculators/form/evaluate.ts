@@ -1,10 +1,5 @@
+import type {Entries} from '../../../typings/calculator';
 import type {Answer, Field, Surroundings, WorksheetMaker} from './worksheet';
-
-/**
- * What the user has entered, by field. An entry lasts while the preset that it replaced
- * does, so a circle of confusion typed for one camera is not applied to the next.
- */
-export type Entries = Partial<Record<string, {text: string; replaces: string}>>;
 
 export interface Line {
   name: string;
