@@ -49,19 +49,22 @@ const better = (a: GelStack, b: GelStack): GelStack =>
     ? a
     : b;
 
-/** The closest gel or pair in one maker's range, and the closest with one gel at most. */
+/**
+ * From one maker's range: the closest sum of all, the closest in which no gel
+ * works against the shift, and the closest with one gel at most.
+ */
 export const chooseGels = (
   shift: number,
   range: readonly Gel[],
-): {best: GelStack; single: GelStack} => {
+): Record<'closest' | 'advised' | 'single', GelStack> => {
   const single = range
     .map(gel => stackOf([gel], shift))
     .reduce(better, stackOf([], shift));
-  // Where bare light beats every gel, a pair could win only by cancelling itself out.
-  const pairs = single.gels.length
-    ? range.flatMap((first, index) =>
-        range.slice(index).map(second => stackOf([first, second], shift)),
-      )
-    : [];
-  return {best: pairs.reduce(better, single), single};
+  const pairs = range.flatMap((first, index) =>
+    range.slice(index).map(second => stackOf([first, second], shift)),
+  );
+  const advised = pairs
+    .filter(({gels}) => gels.every(gel => gel.mired * shift > 0))
+    .reduce(better, single);
+  return {closest: pairs.reduce(better, advised), advised, single};
 };

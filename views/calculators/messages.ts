@@ -179,8 +179,8 @@ export const calculatorText = defineTexts('calculators', {
   'gels.unpublished': 'No figure',
   'gels.outOfReach':
     'No two gels in this range come close. See the residual for what is left to correct.',
-  'gels.opposed':
-    'These two gels partly cancel, which wastes light. One gel may do.',
+  'gels.advised': 'Closest without cancelling',
+  'gels.opposed': 'Closest sum: these cancel, and waste light',
   'gels.roscoLoss': 'Rosco’s light losses are approximate.',
   'gels.unconfirmed': 'So are its CTS shifts.',
   'gels.note': 'These gels do not correct green or magenta.',

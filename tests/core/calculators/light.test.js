@@ -139,6 +139,16 @@ describe('colour and gels', () => {
     expect(answer.warnings).toEqual([expect.stringMatching(/No two gels/)]);
   });
 
+  test('does not lead with gels that cancel, and still lists the closest sum', () => {
+    // +21.4 mired: Full CTO and Full CTB make +22, and cost 2.4 stops.
+    const {figures, answer} = calculate('gels', {targetK: '5000'});
+    expect(figures['LEE gel']).toBe('1/8 CTS');
+    expect(answer.tables[1].rows.slice(0, 2)).toEqual([
+      ['LEE 204 Full CTO', '+159 mired'],
+      ['LEE 201 Full CTB', '−137 mired'],
+    ]);
+  });
+
   test('needs no gel for a shift too small to correct', () => {
     expect(calculate('gels', {targetK: '5500'}).figures['LEE gel']).toBe(
       'None needed',
@@ -156,10 +166,9 @@ describe('colour and gels', () => {
       fc.assert(
         fc.property(fc.integer({min: -7000, max: 7000}), tenths => {
           const shift = tenths / 10;
-          fc.pre(Math.abs(shift) > 10);
-          expect(Math.abs(chooseGels(shift, GELS[maker]).best.residual)).toBe(
-            Math.min(...sums.map(sum => Math.abs(shift - sum))),
-          );
+          expect(
+            Math.abs(chooseGels(shift, GELS[maker]).closest.residual),
+          ).toBe(Math.min(...[0, ...sums].map(sum => Math.abs(shift - sum))));
         }),
       );
     },

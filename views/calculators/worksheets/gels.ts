@@ -50,27 +50,31 @@ export const gelsSheet: WorksheetMaker = ({numbers}) =>
     },
     ({sourceK, targetK, maker}) => {
       const shift = miredShift(sourceK, targetK);
-      const {best, single} = chooseGels(shift, GELS[maker]);
-      const shown = best === single ? [best] : [best, single];
+      const {closest, advised, single} = chooseGels(shift, GELS[maker]);
+      const cancels = closest !== advised;
+      const shown = present<[string, GelStack]>([
+        [say(cancels ? 'gels.advised' : 'gels.best'), advised],
+        single !== advised && [say('gels.single'), single],
+        cancels && [say('gels.opposed'), closest],
+      ]);
       return {
         headline: [
           [say('gels.shift'), signed(shift)],
           [
             say('gels.gel', {maker}),
-            best.gels.map(gel => gel.name).join(' + ') || say('gels.none'),
+            advised.gels.map(gel => gel.name).join(' + ') || say('gels.none'),
           ],
         ],
         warnings: present([
-          Math.abs(best.residual) > VISIBLE_MIREDS && say('gels.outOfReach'),
-          best.gels.some(gel => gel.mired * shift < 0) && say('gels.opposed'),
+          Math.abs(closest.residual) > VISIBLE_MIREDS && say('gels.outOfReach'),
         ]),
-        tables: shown.map(stack => ({
-          title: say(stack === best ? 'gels.best' : 'gels.single'),
+        tables: shown.map(([title, stack]) => ({
+          title,
           rows: stackRows(stack, maker, sourceK),
         })),
         notes: present([
           maker === 'Rosco' && say('gels.roscoLoss'),
-          shown.some(({gels}) => gels.some(gel => gel.unconfirmed)) &&
+          shown.some(([, {gels}]) => gels.some(gel => gel.unconfirmed)) &&
             say('gels.unconfirmed'),
           say('gels.note'),
         ]),
