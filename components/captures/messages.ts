@@ -14,6 +14,8 @@ export const captureText = defineTexts('capture', {
   'stamp.share': '{share}% of the {axis} shown',
   'stamp.unseen': 'Hatching is wider than the phone saw',
   'stamp.noPhoto': 'No still was taken',
+  'stamp.failed':
+    'The stamp could not be drawn, so this still has none. For a stamped copy, open it in Captures, then Compare and Save.',
   'save.failed':
     'Not saved. The phone may be full: free some space, then try again.',
   'share.failed':

@@ -7,11 +7,12 @@ import {
   THUMBNAIL_PX,
 } from '../../core/captures/printLayout';
 import {entryFor} from '../../core/captures/setup';
-import type {Device} from '../../device/ports/device';
 import {keepCapture, type CaptureParts} from '../../store/captureFiles';
+import {noticeShown} from '../../store/notice';
 import type {Thunk} from '../../store/thunk';
 import type {Capture, Footage, FrameSetup, Shot} from '../../typings/capture';
 import {FINDER_WORDS} from '../finder/messages';
+import {captureText} from './messages';
 import {StampMarks} from './StampMarks';
 
 /** An uncropped photo in a temporary file. */
@@ -21,33 +22,37 @@ export interface Negative {
 }
 
 /** Crops and stamps a negative, or without one stamps a black card. Discards the negative if it fails. */
-export const develop = async (
-  {media, files}: Device,
-  setup: FrameSetup,
-  negative: Negative | null,
-): Promise<CaptureParts> => {
-  const footage = negative?.footage ?? null;
-  const layout = layOutPrint(setup, footage, FINDER_WORDS);
-  const size = inPixels(layout.picture, STILL_PX);
-  try {
-    const print = await media.print({
-      size,
-      thumbnailSize: inPixels(layout.picture, THUMBNAIL_PX),
-      photo: negative && {
-        uri: negative.path,
-        ...placePhoto(layout, negative.footage, size),
-      },
-      artwork: {
-        size: layout.picture,
-        elements: <StampMarks {...layout} setup={setup} footage={footage} />,
-      },
-    });
-    return negative ? {...print, original: negative.path} : print;
-  } catch (error) {
-    await (negative && files.discard(negative.path));
-    throw error;
-  }
-};
+export const develop =
+  (
+    setup: FrameSetup,
+    negative: Negative | null,
+  ): Thunk<Promise<CaptureParts>> =>
+  async (dispatch, _, {media, files}) => {
+    const footage = negative?.footage ?? null;
+    const layout = layOutPrint(setup, footage, FINDER_WORDS);
+    const size = inPixels(layout.picture, STILL_PX);
+    try {
+      const {unstamped, ...print} = await media.print({
+        size,
+        thumbnailSize: inPixels(layout.picture, THUMBNAIL_PX),
+        photo: negative && {
+          uri: negative.path,
+          ...placePhoto(layout, negative.footage, size),
+        },
+        artwork: {
+          size: layout.picture,
+          elements: <StampMarks {...layout} setup={setup} footage={footage} />,
+        },
+      });
+      if (unstamped) {
+        dispatch(noticeShown({text: captureText('stamp.failed')}));
+      }
+      return negative ? {...print, original: negative.path} : print;
+    } catch (error) {
+      await (negative && files.discard(negative.path));
+      throw error;
+    }
+  };
 
 export const saveShot = (
   shot: Shot,
@@ -70,8 +75,8 @@ export const savePhoto =
     negative: Negative,
     takenAt: string,
   ): Thunk<Promise<void>> =>
-  async (dispatch, _, device) => {
-    const parts = await develop(device, setup, negative);
+  async dispatch => {
+    const parts = await dispatch(develop(setup, negative));
     await dispatch(
       saveShot({setup, photo: negative.footage, clip: null}, takenAt, parts),
     );

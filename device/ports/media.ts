@@ -21,6 +21,8 @@ export interface PrintOrder {
 export interface Print {
   still: string;
   thumbnail: string;
+  /** The artwork could not be drawn, so they hold the cropped photo alone. */
+  unstamped?: boolean;
 }
 
 export interface ClipPlayerProps extends Size {
@@ -34,7 +36,7 @@ export interface ClipPlayerProps extends Size {
 export interface MediaPort {
   /** Leaves no file behind when it rejects. */
   print(order: PrintOrder): Promise<Print>;
-  /** Shows nothing, but a phone draws artwork only in a mounted view: `print` waits until one of these is on screen. */
+  /** Shows nothing, but a phone draws artwork only in a mounted view: `print` waits a while for one of these to be on screen. */
   ArtworkHost: ComponentType;
   /** Fits the whole clip in `width` by `height`. */
   ClipPlayer: ComponentType<ClipPlayerProps>;

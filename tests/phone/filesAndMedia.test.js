@@ -139,6 +139,21 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(disk.has((await printing).still)).toBe(true);
   });
 
+  test('a stamp that is never drawn costs neither its photo nor the next stamp', async () => {
+    jest.useFakeTimers();
+    const first = phoneMedia.print(ORDER);
+    const second = phoneMedia.print(ORDER);
+    await jest.advanceTimersByTimeAsync(10000);
+    jest.useRealTimers();
+    const {still, unstamped} = await first;
+    expect(unstamped).toBe(true);
+    expect(disk.get(still).colourAt(900, 850)).toEqual([1500, 2800]);
+
+    render(<ArtworkHost />);
+    await layOutHost();
+    expect(disk.get((await second).still).colourAt(900, 850)).toBe('stamp');
+  });
+
   test('a print that fills the disk leaves nothing', async () => {
     images.savesLeft = 1;
     await expect(print()).rejects.toThrow('ENOSPC');

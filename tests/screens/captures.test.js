@@ -83,6 +83,15 @@ describe('a photo', () => {
     expect(screen.getByText('Too wide')).toBeVisible();
   });
 
+  test('is kept when its stamp cannot be drawn, and says so', async () => {
+    const {media, inventory} = await start();
+    const {print} = media;
+    media.print = async order => ({...(await print(order)), unstamped: true});
+    await press('Shutter');
+    expect(screen.getByText(/^The stamp could not be drawn/)).toBeVisible();
+    expect(inventory()).toEqual([PHOTO]);
+  });
+
   test('is refused whole by a disk that fills at any step', async () => {
     const {files, store, inventory} = await start();
     for (let writes = 0; writes < 7; writes++) {

@@ -16,14 +16,27 @@ interface Job {
 const jobs = observable<Job[]>([]);
 let lastId = 0;
 
-/** The artwork as a base64 PNG of about `pixels`. */
-export const drawArtwork = (artwork: Artwork, pixels: Size): Promise<string> =>
-  new Promise((resolve, reject) => {
+/** Counted by ticks, so that time spent suspended in the background is not held against a job. */
+const PATIENCE_S = 10;
+
+/** The artwork as a base64 PNG of about `pixels`. Undefined if no host has drawn it in time. */
+export const drawArtwork = (
+  artwork: Artwork,
+  pixels: Size,
+): Promise<string | undefined> =>
+  new Promise(resolve => {
     const id = ++lastId;
+    let waited = 0;
     const finish = (png?: string) => {
+      clearInterval(ticking);
       jobs.set(jobs.get().filter(job => job.id !== id));
-      return png ? resolve(png) : reject(new Error('The stamp was not drawn'));
+      resolve(png);
     };
+    const ticking = setInterval(() => {
+      if (jobs.get()[0].id === id && ++waited >= PATIENCE_S) {
+        finish();
+      }
+    }, 1000);
     jobs.set([...jobs.get(), {id, artwork, pixels, finish}]);
   });
 

@@ -24,7 +24,7 @@ type Hold = (making: Promise<Image>) => Promise<Image>;
 
 const compose = async (
   {size, photo}: PrintOrder,
-  artworkPng: string,
+  artworkPng: string | undefined,
   hold: Hold,
 ): Promise<Image> => {
   let ground = await hold(
@@ -46,6 +46,9 @@ const compose = async (
     const scaled = await hold(cropped.resizeAsync(into.width, into.height));
     ground = await hold(drawOn(ground, scaled, into));
   }
+  if (!artworkPng) {
+    return ground;
+  }
   const artwork = await hold(
     Images.loadFromEncodedImageDataAsync({
       buffer: Uint8Array.from(atob(artworkPng), byte => byte.charCodeAt(0))
@@ -59,7 +62,7 @@ const compose = async (
 
 const develop = async (
   order: PrintOrder,
-  artworkPng: string,
+  artworkPng: string | undefined,
 ): Promise<Print> => {
   // Freed together at the end, since an Android step can return its own input.
   const held: Image[] = [];
@@ -75,7 +78,7 @@ const develop = async (
     const small = await hold(whole.resizeAsync(width, height));
     still = await whole.saveToTemporaryFileAsync('jpg', JPEG_QUALITY);
     const thumbnail = await small.saveToTemporaryFileAsync('jpg', JPEG_QUALITY);
-    return {still, thumbnail};
+    return {still, thumbnail, unstamped: !artworkPng};
   } catch (error) {
     await (still && phoneFiles.discard(still));
     throw error;

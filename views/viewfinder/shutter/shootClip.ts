@@ -1,7 +1,9 @@
 import {develop, saveShot} from '../../../components/captures/saveCapture';
 import {footageOf} from '../../../core/captures/footage';
 import type {ClipRecording} from '../../../device/ports/camera';
-import type {Device} from '../../../device/ports/device';
+import type {CaptureParts} from '../../../store/captureFiles';
+import type {Thunk} from '../../../store/thunk';
+import type {Footage} from '../../../typings/capture';
 import {text} from './messages';
 import {excuse, expose, timeNow, type Aim, type Shooting} from './shooting';
 
@@ -12,21 +14,28 @@ interface ClipControls {
   release(): void;
 }
 
+interface Still {
+  photo: Footage | null;
+  parts: CaptureParts;
+}
+
 /** Anything shorter was a slow press, and may not hold a single frame. */
 const SHORTEST_CLIP_MS = 500;
 
 /** Made as the clip begins, while the app is still in front. A clip matters more than its still, which can be a bare stamp. */
-const makeStill = (device: Device, aim: Aim) =>
-  expose(aim)
-    .then(async negative => ({
-      photo: negative.footage,
-      parts: await develop(device, aim.setup, negative),
-    }))
-    .catch(async () => ({
-      photo: null,
-      parts: await develop(device, aim.setup, null),
-    }))
-    .catch(excuse(device, null));
+const makeStill =
+  (aim: Aim): Thunk<Promise<Still | null>> =>
+  (dispatch, _, device) =>
+    expose(aim)
+      .then(async negative => ({
+        photo: negative.footage,
+        parts: await dispatch(develop(aim.setup, negative)),
+      }))
+      .catch(async () => ({
+        photo: null,
+        parts: await dispatch(develop(aim.setup, null)),
+      }))
+      .catch(excuse(device, null));
 
 export const shootClip =
   (aim: Aim, {onStart, stopped, release}: ClipControls): Shooting =>
@@ -34,7 +43,7 @@ export const shootClip =
     const {clock, files} = device;
     const {setup} = aim;
     const takenAt = timeNow(device);
-    const making = makeStill(device, aim);
+    const making = dispatch(makeStill(aim));
     const record = async () => {
       const recording = aim.camera.startClip();
       onStart(recording);
