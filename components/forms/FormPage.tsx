@@ -21,6 +21,8 @@ import {Page} from '../Page';
 
 interface FormPageProps<Values> {
   title: string;
+  /** `fixed` is for a form that brings its own list. */
+  body?: 'padded' | 'fixed';
   initialValues: Values;
   schema: AnyObjectSchema;
   /** The page closes afterwards, unless this returns false. */
@@ -44,6 +46,7 @@ const useSheet = themedSheet(colours => ({
 /** An editor with a pinned Cancel and Save bar. It asks before it drops typed text. */
 export const FormPage = <Values extends FormikValues>({
   title,
+  body = 'padded',
   initialValues,
   schema,
   onSave,
@@ -79,7 +82,7 @@ export const FormPage = <Values extends FormikValues>({
   return (
     <Page
       title={title}
-      body="padded"
+      body={body}
       onLeave={leave}
       actions={
         onDelete && [

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import * as planning from '../../core/alerts/planAlerts';
+import {LIMITS} from '../../core/limits';
 import {entitlementRead} from '../../store/entitlement';
 import {press, relaunch, settle, type} from '../support/app';
 import {figures, openSun, savedLocation} from '../support/sun';
@@ -172,4 +173,20 @@ test('no alert is worked out until start-up is over', async () => {
   await settle();
   expect(device.notifications.scheduled()).toHaveLength(28);
   planned.mockRestore();
+});
+
+test('one more than the limit is refused, in the list and on the map', async () => {
+  const {store} = await openLocations({
+    saved: Array.from({length: LIMITS.locations}, (_, at) =>
+      savedLocation(`${at}`, {alertsOn: false}),
+    ),
+  });
+  await press('Add a location');
+  const refusal = store.getState().notice.current;
+  expect(refusal.text).toMatch(/^The limit of 200 is reached/);
+  await press('Back');
+  await press('Map Planner');
+  await press(/^Save/);
+  expect(store.getState().notice.current).not.toBe(refusal);
+  expect(screen.getByText(refusal.text)).toBeVisible();
 });

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {LIMITS} from '../../core/limits';
 import {rereadEntitlement} from '../../store/entitlement';
 import {gearListSaved} from '../../store/gearLists';
+import {rateCardSaved} from '../../store/rateCards';
 import {lensChosen} from '../../store/rigs';
 import {fakeDevice} from '../fakes/device';
 import {launch, press, relaunch, settle, type} from '../support/app';
@@ -299,6 +300,27 @@ describe('gear lists', () => {
     expect(lists()).toHaveLength(1);
   });
 
+  test('a full one draws a screenful of its items, refuses another and saves them all', async () => {
+    const items = Array.from({length: LIMITS.itemsPerGearList}, (_, at) => ({
+      name: `Case ${at}`,
+      qty: 1,
+    }));
+    const {lists} = await openLists({
+      prepare: store =>
+        store.dispatch(gearListSaved({id: 'truck', name: 'Truck', items})),
+    });
+    await press(/^Truck/);
+    expect(screen.getAllByDisplayValue(/^Case/).length).toBeLessThan(50);
+    await press('Add item');
+    screen.getByText(/^The limit of 500 is reached/);
+    await type('Item 1', 'Dolly');
+    await press('Save');
+    expect(lists()[0].items).toEqual([
+      {name: 'Dolly', qty: 1},
+      ...items.slice(1),
+    ]);
+  });
+
   test('stop at their limit, and export needs Pro', async () => {
     const {device} = await openLists({
       prepare: store => {
@@ -341,4 +363,19 @@ test('rate cards are created, edited, kept, exported and deleted', async () => {
   await press(/^1st AC/);
   await press('Delete');
   screen.getByText('No rate cards yet');
+});
+
+test('rate cards stop at their limit', async () => {
+  const card = {role: 'Grip', dayRate: 1, currency: 'GBP', otMultiplier: 1};
+  await launch({
+    prepare: store => {
+      for (let number = 0; number < LIMITS.rateCards; number++) {
+        store.dispatch(rateCardSaved({...card, id: `${number}`}));
+      }
+    },
+  });
+  await press('Kit');
+  await press('Rate Cards');
+  await press('New rate card');
+  expect(screen.getByText(/^The limit of 500 is reached/)).toBeVisible();
 });

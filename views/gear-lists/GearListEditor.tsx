@@ -39,12 +39,16 @@ export const GearListEditor = ({listId}: ScreenProps['GearListEditor']) => {
   return (
     <FormPage
       title={text(list ? 'bar.edit' : 'bar.add')}
+      body="fixed"
       initialValues={initialValues}
       schema={gearListSchema(numbers)}
       onSave={save}
       onDelete={list && (() => send(deleteGearList(list.id)))}>
-      <TextField name="name" label={text('field.name')} autoFocus={!list} />
-      <ItemLines />
+      <ItemLines
+        header={
+          <TextField name="name" label={text('field.name')} autoFocus={!list} />
+        }
+      />
     </FormPage>
   );
 };

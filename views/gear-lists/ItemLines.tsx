@@ -1,13 +1,17 @@
 import {getIn, useFormikContext} from 'formik';
-import {useCallback, useState} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {useLimit} from '../../components/useLimit';
 import {LIMITS} from '../../core/limits';
+import {GUTTER} from '../../helpers/colours';
 import {typeItem, type TypedGearList} from './gearForm';
 import {ItemLine} from './ItemLine';
 import {text} from './messages';
 
-export const ItemLines = () => {
+const sheet = StyleSheet.create({content: {padding: GUTTER, gap: GUTTER}});
+
+export const ItemLines = ({header}: {header: ReactElement}) => {
   const {values, errors, submitCount, setFieldValue, setValues} =
     useFormikContext<TypedGearList>();
   const ifRoom = useLimit(values.items.length, LIMITS.itemsPerGearList);
@@ -36,23 +40,32 @@ export const ItemLines = () => {
     checked ? getIn(errors, path) : undefined;
 
   return (
-    <>
-      {values.items.map((item, index) => (
+    <FlatList
+      data={values.items}
+      initialNumToRender={12}
+      windowSize={5}
+      // Android would take the keyboard from a field that it has clipped.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={sheet.content}
+      ListHeaderComponent={header}
+      renderItem={({item, index}) => (
         <ItemLine
-          key={item.key}
           item={item}
           index={index}
           nameError={errorAt(`items.${index}.name`)}
           qtyError={errorAt(`items.${index}.qty`)}
-          autoFocus={item.key === addedKey}
+          autoFocus={item.key === addedKey && !item.name}
           onType={type}
           onRemove={remove}
         />
-      ))}
-      <ActionButton
-        title={text('action.addItem')}
-        onPress={() => ifRoom(add)}
-      />
-    </>
+      )}
+      ListFooterComponent={
+        <ActionButton
+          title={text('action.addItem')}
+          onPress={() => ifRoom(add)}
+        />
+      }
+    />
   );
 };
