@@ -69,6 +69,9 @@ export const useLensSelection = (
       return;
     }
     latest.current = {gesture, choice};
+    if (gesture && lensId !== (last ?? settled).lensId) {
+      system.hapticTick();
+    }
     if (gesture === 'pinch' && lensId === last?.lensId) {
       // Each finger may report apart, and a running zoom needs only one render a frame.
       requestAnimationFrame(show);
@@ -79,17 +82,10 @@ export const useLensSelection = (
 
   const pinchBy = useLatest((factor: number) => {
     pinch.current ??= followPinch(stops, stopOf(rig, settled), onZoom.current);
-    const {choice, stepped} = pinch.current(factor);
-    move('pinch', choice);
-    if (stepped && !frozen) {
-      system.hapticTick();
-    }
+    move('pinch', pinch.current(factor));
   });
 
-  const dialTo = useLatest((choice: LensChoice) => {
-    move('dial', choice);
-    system.hapticTick();
-  });
+  const dialTo = useLatest((choice: LensChoice) => move('dial', choice));
 
   const release = useLatest(() => {
     const last = latest.current;

@@ -10,6 +10,7 @@ export const finderText = defineTexts('finder', {
   'picture.focus': 'Focus and expose on the middle',
   'compare.wayBack': 'All lenses',
   'dial.label': 'Focal length',
+  'dial.onZoom': '{length} on the {range}',
   'dial.tooWide': '{lens}, wider than can be shown',
   'tooWide.detail': '{share}% of the {axis} shown · fits at {widestMm} mm',
   'tooWide.gateOnly': 'The frame is whole · gate fits at {widestMm} mm',

@@ -6,10 +6,12 @@ const STEP = Math.log(1.18);
 /** The share of a step that switches lens. Over a half, so that a tremor cannot switch back. */
 const SWITCH_AT = 0.7;
 
-export interface PinchMove {
-  choice: LensChoice;
-  /** True when this move went on to another lens. */
-  stepped: boolean;
+/** The way from one stop to the next. */
+interface Leg {
+  /** As the log of the fingers' scale. */
+  length: number;
+  /** A zoom that has every focal length on the way, if there is one. */
+  zoomId?: Stop['lensId'];
 }
 
 /** Leaves out the lenses that lie within a zoom's range. */
@@ -21,54 +23,66 @@ const alongZoom = (stops: Stop[], {lensId}: Stop): Stop[] => {
   );
 };
 
+const legBetween = (from: Stop, to: Stop, kit: Stop[]): Leg => {
+  const spans = ({zoom, squeeze}: Stop) =>
+    [from, to].every(
+      end =>
+        zoom &&
+        end.zoom &&
+        end.squeeze === squeeze &&
+        end.focalMm >= zoom[0] &&
+        end.focalMm <= zoom[1],
+    );
+  const zoomId = [from, to, ...kit].find(spans)?.lensId;
+  return {
+    zoomId,
+    length: Math.max(STEP, zoomId ? Math.log(to.focalMm / from.focalMm) : 0),
+  };
+};
+
 /**
- * Follows one pinch, given each change in its scale. It steps from lens to lens, and runs
- * smoothly between two stops of one zoom. `onZoom` keeps it on the zoom where it starts,
- * past any primes in that range.
+ * Follows one pinch, given each change in its scale. It steps from lens to lens, and runs smoothly
+ * between stops of zooms. `onZoom` keeps it on the zoom where it starts, past any primes in that range.
  */
 export const followPinch = (
   kit: Stop[],
   start: Stop,
   onZoom: boolean,
-): ((factor: number) => PinchMove) => {
+): ((factor: number) => LensChoice) => {
   const all = withStop(kit, start);
   const stops =
     start.zoom && (onZoom || all !== kit) ? alongZoom(all, start) : all;
-  const runs = (from: number) =>
-    !!stops[from]?.zoom && stops[from].lensId === stops[from + 1]?.lensId;
-  const gap = (from: number) =>
-    runs(from) ? Math.log(stops[from + 1].focalMm / stops[from].focalMm) : STEP;
+  const legs = stops
+    .slice(1)
+    .map((to, from) => legBetween(stops[from], to, kit));
 
   let index = stops.findIndex(({key}) => key === start.key);
   // How far the fingers are beyond stops[index], as the log of their scale.
   let beyond = 0;
+  const legAhead = (): Leg | undefined => legs[beyond > 0 ? index : index - 1];
 
   return factor => {
-    const before = stops[index].lensId;
     beyond += Math.log(factor);
-    const way = beyond > 0 ? 1 : -1;
-    const ahead = () => (way > 0 ? index : index - 1);
-    while (
-      stops[index + way] &&
-      beyond * way >= gap(ahead()) * (runs(ahead()) ? 1 : SWITCH_AT)
-    ) {
-      beyond -= way * gap(ahead());
+    const way = Math.sign(beyond);
+    let leg = legAhead();
+    while (leg && beyond * way >= leg.length * (leg.zoomId ? 1 : SWITCH_AT)) {
+      beyond -= way * leg.length;
       index += way;
+      leg = legAhead();
     }
     // At the end of the kit further travel is dropped, so that turning back answers at once.
-    if (!stops[index + Math.sign(beyond)]) {
-      beyond = 0;
-    }
+    beyond = leg ? beyond : 0;
+
     const {lensId, focalMm} = stops[index];
-    const side = beyond > 0 ? index : index - 1;
-    if (!beyond || !runs(side)) {
-      return {choice: {lensId, focalMm}, stepped: lensId !== before};
+    if (!leg?.zoomId || !beyond) {
+      return {lensId, focalMm};
     }
-    const between = Number((focalMm * Math.exp(beyond)).toPrecision(3));
-    const clamped = Math.min(
-      Math.max(between, stops[side].focalMm),
-      stops[side + 1].focalMm,
+    const toMm = stops[index + Math.sign(beyond)].focalMm;
+    const between =
+      focalMm * (toMm / focalMm) ** (Math.abs(beyond) / leg.length);
+    const [, rounded] = [focalMm, toMm, Number(between.toPrecision(3))].sort(
+      (a, b) => a - b,
     );
-    return {choice: {lensId, focalMm: clamped}, stepped: lensId !== before};
+    return {lensId: leg.zoomId, focalMm: rounded};
   };
 };

@@ -9,7 +9,8 @@ export interface Stop extends LensChoice {
   squeeze: number;
   /** Set when the lens carries a squeeze of its own. */
   ownSqueeze?: number;
-  zoom: boolean;
+  /** The range of the zoom that it is on. */
+  zoom?: [shortMm: number, longMm: number];
 }
 
 const stopOn = (
@@ -17,12 +18,13 @@ const stopOn = (
   lens: Lens | undefined,
   focalMm: number,
 ): Stop => ({
-  key: `${lens?.id ?? ''}@${focalMm}`,
+  // Two like primes are one stop.
+  key: `${lens?.longEndMm ? lens.id : lens?.squeeze ?? ''}@${focalMm}`,
   lensId: lens?.id ?? null,
   focalMm,
   squeeze: squeezeInForce(rig, lens),
   ownSqueeze: lens?.squeeze,
-  zoom: lens?.longEndMm !== undefined,
+  zoom: lens?.longEndMm ? [lens.focalMm, lens.longEndMm] : undefined,
 });
 
 export const stopOf = (rig: RigOptics, {lensId, focalMm}: LensChoice): Stop =>
@@ -46,7 +48,8 @@ export const kitStops = (rig: RigOptics): Stop[] =>
         focalMm => stopOn(rig, lens, focalMm),
       ),
     )
-    .sort(widestFirst);
+    .sort(widestFirst)
+    .filter((stop, index, sorted) => stop.key !== sorted[index - 1]?.key);
 
 /** The same list when it already has the stop. */
 export const withStop = (stops: Stop[], stop: Stop): Stop[] =>

@@ -5,6 +5,7 @@ import {
   anyScene,
   anyView,
   choiceOf,
+  identityOf,
   NO_LINES,
   phoneLens,
   rigOf,
@@ -89,11 +90,13 @@ test('every prime and both ends of every zoom can be tapped', () => {
     for (const {comparison} of zoomLevels(scene, view)) {
       for (const {plate} of comparison.frames.filter(frame => frame.plate)) {
         const {stop} = readCompareTap(comparison, middle(plate), view.picture);
-        reached.add(`${stop.lensId} ${stop.focalMm}`);
+        reached.add(`${identityOf(scene.rig, stop.lensId)} ${stop.focalMm}`);
       }
     }
     const kit = scene.rig.lenses.flatMap(({id, focalMm, longEndMm}) =>
-      [focalMm, longEndMm ?? focalMm].map(mm => `${id} ${mm}`),
+      [focalMm, longEndMm ?? focalMm].map(
+        mm => `${identityOf(scene.rig, id)} ${mm}`,
+      ),
     );
     expect(reached).toEqual(new Set(kit));
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {followPinch} from '../../core/viewfinder/pinch';
 import {kitStops, stopOf} from '../../core/viewfinder/stops';
-import {anyRig, rigOf} from '../support/scenes';
+import {anyRig, identityOf, rigOf} from '../support/scenes';
 
 const ZOOM = {focalMm: 24, longEndMm: 290};
 
@@ -12,7 +12,7 @@ const pinchFrom = (lenses, lens, focalMm, onZoom = true) => {
     stopOf(rig, {lensId: `lens${lens}`, focalMm}),
     onZoom,
   );
-  return factor => follow(factor).choice.focalMm;
+  return factor => follow(factor).focalMm;
 };
 
 test('spreading goes one prime longer for each 18%', () => {
@@ -44,6 +44,20 @@ test('from a prime, a pinch steps over the primes inside a zoom', () => {
   expect([1.18, 1.18, 1.18, 1.18].map(spread)).toEqual([24, 35, 50, 290]);
 });
 
+test('overlapping zooms hand over without a jump', () => {
+  const zooms = [
+    [24, 70],
+    [28, 80],
+    [70, 200],
+  ].map(([focalMm, longEndMm]) => ({focalMm, longEndMm}));
+  const spread = pinchFrom(zooms, 0, 24);
+  const lengths = Array.from({length: 150}, () => spread(1.02));
+  expect(lengths.at(-1)).toBe(200);
+  expect(
+    Math.max(...lengths.slice(1).map((mm, index) => mm / lengths[index])),
+  ).toBeLessThan(1.03);
+});
+
 test('a slow spread reaches every lens of any kit, and rests only on lengths that it has', () => {
   fc.assert(
     fc.property(anyRig, rig => {
@@ -51,11 +65,11 @@ test('a slow spread reaches every lens of any kit, and rests only on lengths tha
       const follow = followPinch(stops, stops[0], false);
       const choices = [
         stops[0],
-        ...Array.from({length: 1500}, () => follow(1.04).choice),
+        ...Array.from({length: 1500}, () => follow(1.04)),
       ];
-      expect(new Set(choices.map(({lensId}) => lensId))).toEqual(
-        new Set(rig.lenses.map(({id}) => id)),
-      );
+      expect(
+        new Set(choices.map(({lensId}) => identityOf(rig, lensId))),
+      ).toEqual(new Set(rig.lenses.map(({id}) => identityOf(rig, id))));
       const outside = choices.filter(({lensId, focalMm}) => {
         const lens = rig.lenses.find(({id}) => id === lensId);
         return (

@@ -35,6 +35,14 @@ export const rigOf = (sensorWmm, sensorHmm, lenses, squeeze = 1) => ({
 
 export const choiceOf = ({id, focalMm}) => ({lensId: id, focalMm});
 
+/** Two like primes count as one lens. */
+export const identityOf = (rig, lensId) => {
+  const {focalMm, longEndMm, squeeze} = rig.lenses.find(
+    ({id}) => id === lensId,
+  );
+  return longEndMm ? lensId : `${focalMm} ${squeeze}`;
+};
+
 const between = (min, max) =>
   fc
     .integer({min: 0, max: 10000})

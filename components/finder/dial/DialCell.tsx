@@ -29,7 +29,9 @@ const sheet = StyleSheet.create({
 });
 
 export const DialCell = memo(({stop, look}: DialCellProps) => {
-  const qualifier = stopQualifier(stop, FINDER_WORDS.zoom);
+  // The range tells one zoom from another, where there is room for it.
+  const range = stop.ownSqueeze ? undefined : stop.zoom?.join('–');
+  const qualifier = stopQualifier(stop, range ?? FINDER_WORDS.zoom);
   return (
     <View style={sheet.cell}>
       <Text

@@ -40,7 +40,10 @@ const DialStop = memo(
     tooWide,
     onPress,
   }: Pick<DialStripProps, 'onPress'> & {stop: Stop; tooWide: boolean}) => {
-    const lens = lensName({focalMm: stop.focalMm, squeeze: stop.ownSqueeze});
+    const length = lensName({focalMm: stop.focalMm, squeeze: stop.ownSqueeze});
+    const lens = stop.zoom
+      ? finderText('dial.onZoom', {length, range: stop.zoom.join('–')})
+      : length;
     return (
       <Touchable
         aria-label={tooWide ? finderText('dial.tooWide', {lens}) : lens}

@@ -90,7 +90,7 @@ export const FocalDial = memo(
         />
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={LABEL}
           aria-valuetext={mountedLensName(selected.focalMm, selected.squeeze)}
           accessibilityActions={STEPS}
