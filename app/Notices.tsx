@@ -5,6 +5,7 @@ import {ActionButton} from '../components/ActionButton';
 import {Banner} from '../components/Banner';
 import {Copy} from '../components/Copy';
 import {commonText} from '../components/messages';
+import {useAnnounce} from '../helpers/announce';
 import {ColoursContext, DARK, GUTTER} from '../helpers/colours';
 import {useDevice} from '../helpers/device';
 import {useOnShow} from '../helpers/navigation';
@@ -50,6 +51,7 @@ const NoticeStrip = ({notice}: {notice: Notice}) => {
   const send = useSend();
   const {clock} = useDevice();
   const {undo} = notice;
+  useAnnounce(notice.text);
   useEffect(() => {
     const endsAt = endings.get(notice) ?? clock.now() + NOTICE_MS;
     endings.set(notice, endsAt);
@@ -58,10 +60,7 @@ const NoticeStrip = ({notice}: {notice: Notice}) => {
   }, [notice, send, clock]);
   return (
     <ColoursContext value={DARK}>
-      <View
-        role="status"
-        aria-live="polite"
-        style={[sheet.notice, !undo && sheet.passive]}>
+      <View role="status" style={[sheet.notice, !undo && sheet.passive]}>
         <Copy style={sheet.words}>{notice.text}</Copy>
         {undo && (
           <ActionButton

@@ -1,5 +1,10 @@
 import {useCallback, useState} from 'react';
-import {Dimensions, Platform, type LayoutChangeEvent} from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
 import type {Size} from '../typings/geometry';
 
 /** A view's size, or null until it is laid out. */
@@ -7,6 +12,8 @@ export const useMeasure = (): [
   Size | null,
   (event: LayoutChangeEvent) => void,
 ] => {
+  // A turn reaches `isUpright` by another route than the layout, and may come after it.
+  useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
   const onLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => {
     const {width, height} = layout;

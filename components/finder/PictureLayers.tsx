@@ -39,14 +39,18 @@ const scaled = (scale: number) => [
   {transform: [{scale}]},
 ];
 
-const Surround = memo(
-  (props: SurroundMarksProps) => (
-    <Svg {...props.picture} style={StyleSheet.absoluteFill}>
-      <SurroundMarks {...props} />
+const Surround = memo(({picture, ...marks}: SurroundMarksProps) => {
+  // An Svg drops the fraction of its size, which would leave a sliver of the feed uncovered.
+  const whole = {
+    width: Math.ceil(picture.width),
+    height: Math.ceil(picture.height),
+  };
+  return (
+    <Svg {...whole} style={StyleSheet.absoluteFill}>
+      <SurroundMarks picture={whole} {...marks} />
     </Svg>
-  ),
-  isEqual,
-);
+  );
+}, isEqual);
 
 const Eased = memo(
   ({growth, easing, children}: Growth & {children: ReactNode}) => (

@@ -49,6 +49,7 @@ export const PictureTouch = memo(
         onAccessibilityAction={({nativeEvent}) =>
           onSpoken(nativeEvent.actionName)
         }
+        onAccessibilityTap={() => onSpoken('activate')}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {WARNING_SIZE, type TooWide} from '../../core/viewfinder/plan';
 import {FIXED} from '../../helpers/colours';
+import {useAnnounce} from '../../helpers/announce';
 import {finderText} from './messages';
 
 interface TooWideWarningProps extends TooWide {
@@ -28,18 +29,21 @@ const sheet = StyleSheet.create({
 });
 
 export const TooWideWarning = memo(
-  ({title, axis, share, widestMm, frameFits}: TooWideWarningProps) => (
-    <View testID="too-wide" role="alert" accessible style={sheet.warning}>
-      <Text maxFontSizeMultiplier={1.2} style={sheet.title}>
-        {title}
-      </Text>
-      <Text maxFontSizeMultiplier={1.2} style={sheet.detail}>
-        {finderText(frameFits ? 'tooWide.gateOnly' : 'tooWide.detail', {
-          share: Math.floor(share * 100),
-          axis: finderText(`tooWide.${axis}`),
-          widestMm,
-        })}
-      </Text>
-    </View>
-  ),
+  ({title, axis, share, widestMm, frameFits}: TooWideWarningProps) => {
+    useAnnounce(title);
+    return (
+      <View testID="too-wide" role="alert" accessible style={sheet.warning}>
+        <Text maxFontSizeMultiplier={1.2} style={sheet.title}>
+          {title}
+        </Text>
+        <Text maxFontSizeMultiplier={1.2} style={sheet.detail}>
+          {finderText(frameFits ? 'tooWide.gateOnly' : 'tooWide.detail', {
+            share: Math.floor(share * 100),
+            axis: finderText(`tooWide.${axis}`),
+            widestMm,
+          })}
+        </Text>
+      </View>
+    );
+  },
 );

@@ -40,13 +40,14 @@ describe.each([
       {},
       viewport,
     );
+    const zoom = await feed('zoom');
     await fingers.pinch(centre, 150, 150 * 1.18 ** 3, {
       lift: false,
       steps: 24,
     });
     expect(await shows(100)).toBe(true);
     await page.waitForTimeout(500);
-    expect(await feed('lens')).toBe('main');
+    expect([await feed('lens'), await feed('zoom')]).toEqual(['main', zoom]);
     await fingers.lift();
     await until('[data-lens=tele]');
 

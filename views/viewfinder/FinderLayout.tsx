@@ -4,6 +4,8 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 
 interface FinderLayoutProps {
   landscape: boolean;
+  /** True under a sheet, whose backdrop Android's gestures would otherwise pass through. */
+  covered: boolean;
   header: ReactNode;
   picture: ReactNode;
   readout: ReactNode;
@@ -16,6 +18,7 @@ interface FinderLayoutProps {
 
 const sheet = StyleSheet.create({
   fill: {flex: 1},
+  inert: {pointerEvents: 'none'},
   row: {flexDirection: 'row'},
   inset: {paddingHorizontal: 10},
   rail: {justifyContent: 'space-evenly'},
@@ -36,6 +39,7 @@ const sheet = StyleSheet.create({
  */
 export const FinderLayout = ({
   landscape,
+  covered,
   header,
   picture,
   readout,
@@ -44,26 +48,32 @@ export const FinderLayout = ({
   shutter,
   lastCapture,
 }: FinderLayoutProps) => (
-  <SafeAreaView style={[sheet.fill, landscape && sheet.row]}>
-    {landscape && (
-      <View style={sheet.rail}>
-        {tools[0]}
-        {tools[1]}
+  <View
+    collapsable={false}
+    aria-hidden={covered}
+    style={[sheet.fill, covered && sheet.inert]}>
+    <SafeAreaView style={[sheet.fill, landscape && sheet.row]}>
+      {landscape && (
+        <View style={sheet.rail}>
+          {tools[0]}
+          {tools[1]}
+        </View>
+      )}
+      <View style={sheet.fill}>
+        <View style={!landscape && sheet.inset}>{header}</View>
+        {picture}
+        {readout}
       </View>
-    )}
-    <View style={sheet.fill}>
-      <View style={!landscape && sheet.inset}>{header}</View>
-      {picture}
-      {readout}
-    </View>
-    {dial}
-    <View style={[sheet.shutterBar, landscape ? sheet.shutterRail : sheet.bar]}>
-      <View style={sheet.side}>{!landscape && tools[0]}</View>
-      {shutter}
-      <View style={sheet.side}>
-        {!landscape && tools[1]}
-        {lastCapture}
+      {dial}
+      <View
+        style={[sheet.shutterBar, landscape ? sheet.shutterRail : sheet.bar]}>
+        <View style={sheet.side}>{!landscape && tools[0]}</View>
+        {shutter}
+        <View style={sheet.side}>
+          {!landscape && tools[1]}
+          {lastCapture}
+        </View>
       </View>
-    </View>
-  </SafeAreaView>
+    </SafeAreaView>
+  </View>
 );

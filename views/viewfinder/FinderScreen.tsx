@@ -47,7 +47,7 @@ export const FinderScreen = ({setup, screen}: FinderScreenProps) => {
   const send = useSend();
   const finder = useStored(state => state.finder);
   const upright = isUpright(screen);
-  const landscape = screen.width > screen.height;
+  const landscape = !upright;
   const [picture, onPictureLayout] = useMeasure();
   const [opened, setOpened] = useState<'lines' | 'lens' | 'distance' | null>(
     null,
@@ -97,6 +97,7 @@ export const FinderScreen = ({setup, screen}: FinderScreenProps) => {
     <>
       <FinderLayout
         landscape={landscape}
+        covered={!!opened}
         header={
           <FinderHeader
             rig={rig}

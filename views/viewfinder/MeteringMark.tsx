@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {useAnnounce} from '../../helpers/announce';
 import {FIXED} from '../../helpers/colours';
 import type {Size} from '../../typings/geometry';
 import {text} from './messages';
@@ -46,6 +47,7 @@ export const MeteringMark = ({
   scale,
   underWarning,
 }: MeteringMarkProps) => {
+  useAnnounce(locked ? text('lock.badge') : null);
   const left = (picture.width - SIDE) / 2 + direction.x * scale;
   const top = (picture.height - SIDE) / 2 + direction.y * scale;
   return (

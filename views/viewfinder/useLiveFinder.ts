@@ -68,8 +68,11 @@ export const useLiveFinder = ({
   );
   const [plan, zoomTo] = useFinderPlan(scene, view);
 
-  const request =
-    busy && last.current.busy ? last.current.request : plan.request;
+  const held = last.current.request;
+  // A camera shows a few frames at its old zoom after it reports the new, so zooming in waits for the fingers to lift.
+  const zoomHeld =
+    gesture && held && plan.request && held.zoom < plan.request.zoom;
+  const request = zoomHeld || (busy && last.current.busy) ? held : plan.request;
   useEffect(() => {
     last.current = {request, busy};
   });

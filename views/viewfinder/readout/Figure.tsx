@@ -13,6 +13,7 @@ interface FigureProps {
 /** The readout's rows have a fixed height, so that the picture never moves. */
 export const FIGURE_TEXT = {
   numberOfLines: 1,
+  adjustsFontSizeToFit: true,
   maxFontSizeMultiplier: 1.2,
 } as const;
 
@@ -34,7 +35,6 @@ export const Figure = ({caption, centred, onPress, children}: FigureProps) => {
   const Box = onPress ? Touchable : View;
   return (
     <Box
-      accessible
       onPress={onPress}
       style={[figureSheet.figure, centred && figureSheet.centred]}>
       <Text

@@ -87,11 +87,7 @@ export const Readout = memo(
       more?: {testID?: string; onPress?: () => void},
     ) => (
       <Figure caption={caption} centred={stacked} onPress={more?.onPress}>
-        <Text
-          {...FIGURE_TEXT}
-          adjustsFontSizeToFit
-          testID={more?.testID}
-          style={figureSheet.value}>
+        <Text {...FIGURE_TEXT} testID={more?.testID} style={figureSheet.value}>
           <Following rig={rig} selection={selection} show={show} />
         </Text>
       </Figure>
@@ -103,11 +99,7 @@ export const Readout = memo(
         })}
         onPress={onLens}
         style={[sheet.lens, stacked && figureSheet.centred]}>
-        <Text
-          {...FIGURE_TEXT}
-          adjustsFontSizeToFit
-          testID="readout-lens"
-          style={sheet.lensName}>
+        <Text {...FIGURE_TEXT} testID="readout-lens" style={sheet.lensName}>
           <Following rig={rig} selection={selection} show={lensWords} />
         </Text>
       </Touchable>
