@@ -23,6 +23,10 @@ export interface CameraSettings {
 const exactStop = (stop: number): number =>
   MARKED_STOPS.includes(stop) ? stopAtMark(MARKED_STOPS.indexOf(stop)) : stop;
 
+/** The reverse: 5.657 is T5.6 on the barrel. */
+export const markedStop = (stop: number): number =>
+  MARKED_STOPS.find(mark => Math.abs(exactStop(mark) - stop) < 1e-9) ?? stop;
+
 const stopsBetween = (from: number, to: number): number =>
   2 * Math.log2(to / from);
 

@@ -127,3 +127,11 @@ describe('aspect and framing', () => {
     });
   });
 });
+
+test('field of view does not start by matching a camera with itself', () => {
+  const miniLf = {cameraId: 'arri-alexa-mini-lf', gate: [36.7, 25.54]};
+  // 50 mm × 27.99 / 36.7, on an ALEXA 35.
+  expect(calculate('fieldOfView', {}, miniLf).figures['Matching lens']).toBe(
+    '38.1 mm',
+  );
+});

@@ -17,6 +17,21 @@ describe('exposure and ND', () => {
     },
   );
 
+  test('a match that lands on a full stop gives the mark on the barrel', () => {
+    const {figures} = calculate('exposure', {
+      ...reference,
+      oldStop: '5.6',
+      ei: '3200',
+    });
+    expect(figures['Set the lens to']).toBe('T11');
+  });
+
+  test('an EI with another locale’s thousands mark is not taken as a fraction', () => {
+    expect(calculate('exposure', {ei: 'ISO 1.600'}).errors.ei).toMatch(
+      /whole number/,
+    );
+  });
+
   test('says so in place of a negative ND', () => {
     expect(
       calculate('exposure', {...rule, wanted: '5.6'}).figures,

@@ -23,6 +23,7 @@ const EI: NumberRule = {
   kind: 'plain',
   min: 1,
   max: 1000000,
+  whole: true,
   unit: ['EI', 'ISO', 'ASA'],
 };
 const ND: NumberRule = {kind: 'plain', min: 0, max: 4.5, unit: ['ND']};

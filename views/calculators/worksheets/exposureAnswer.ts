@@ -1,6 +1,7 @@
 import {
   lightForStop,
   LUX_PER,
+  markedStop,
   meterReading,
   ndForStop,
   stopForLight,
@@ -29,7 +30,10 @@ export const exposureAnswer = (
   const at = {stop: `T${trimDecimals(wanted, 2)}`};
   return {
     headline: [
-      [say('exposure.stop'), stop < 0.1 ? '< T0.1' : `T${amount(stop)}`],
+      [
+        say('exposure.stop'),
+        stop < 0.1 ? '< T0.1' : `T${amount(markedStop(stop))}`,
+      ],
       [
         say('exposure.nd', at),
         tooDark

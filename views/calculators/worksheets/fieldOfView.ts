@@ -13,11 +13,18 @@ import {formatField, formatKey} from '../form/formatField';
 import {worksheet, type WorksheetMaker} from '../form/worksheet';
 import {calculatorText as say} from '../messages';
 
-const FIRST_MATCH = formatKey('arri-alexa-mini-lf', '4.5k-lf-3-2-open-gate');
+/** Starts on a camera other than the one in use. */
+const firstMatch = (cameraId: string) =>
+  cameraId === 'arri-alexa-mini-lf'
+    ? formatKey('arri-alexa-35', '4.6k-3-2-open-gate')
+    : formatKey('arri-alexa-mini-lf', '4.5k-lf-3-2-open-gate');
 
 export const fieldOfViewSheet: WorksheetMaker = context => {
   const {numbers, setup, chosen} = context;
-  const otherField = formatField(say('view.other'), FIRST_MATCH);
+  const otherField = formatField(
+    say('view.other'),
+    firstMatch(setup.rig.cameraId),
+  );
   return worksheet(
     {
       focalMm: focalField(context),
