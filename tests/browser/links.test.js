@@ -100,3 +100,14 @@ test('a link leaves stored data alone, Pro included', async () => {
   await follow(page, 'focal=x');
   expect(await stored(page)).toEqual(before);
 });
+
+test('without motion sensors the viewfinder says so, and still frames', async () => {
+  const page = await open({camera: 'ALEXA 35', motion: 'none'});
+  await page.getByTestId('gate').waitFor();
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('input')].some(
+      ({value}) => value === 'No sensor',
+    ),
+  );
+  expect(page.errors).toEqual([]);
+});

@@ -136,6 +136,15 @@ describe('a typed focal length', () => {
     expect(readout('lens')).toHaveTextContent(/^35 mm/);
   });
 
+  test('cannot join a full kit', async () => {
+    const lenses = Array.from({length: 60}, (_, at) => 20 + at).join(' ');
+    await launch({lenses});
+    await press(/Type a focal length/);
+    await type('Focal length (mm)', '135');
+    await press('Add to kit');
+    expect(screen.getByText(/^A kit holds up to 60 lenses/)).toBeVisible();
+  });
+
   test('can join the kit, and survives a restart', async () => {
     const app = await launch({lenses: '25 50'});
     await press(/Type a focal length/);
