@@ -9,7 +9,7 @@ const gel = (
 
 const unconfirmed = (known: Gel): Gel => ({...known, unconfirmed: true});
 
-/** Colour-correction gels with no ND in them. docs/formulas.md credits the figures. */
+/** Colour-correction gels with no ND in them. docs/data-sources.md credits the figures. */
 export const GELS: Record<GelMaker, readonly Gel[]> = {
   LEE: [
     gel(200, 'Double CTB', -274, 16.2),

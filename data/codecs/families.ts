@@ -6,7 +6,7 @@ import {blackmagicRaw} from './blackmagicDesign';
 import {cinemaRawLight, xfAvc} from './canon';
 import {xavc, xOcn} from './sony';
 
-/** docs/formulas.md credits the figures. */
+/** docs/data-sources.md credits the figures. */
 export const CODEC_FAMILIES: readonly CodecFamily[] = [
   proRes,
   dnxHr,

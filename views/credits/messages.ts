@@ -10,7 +10,7 @@ export const text = defineTexts('credits', {
     'Some sizes come from Lazy Camera, On Set Pro, DepthLab, slashCAM, No Film School, konvas.org, memento (jujumo) and Wikipedia’s contributors. Figures only were taken.',
   'rates.title': 'Data rates',
   'rates.body':
-    'Apple’s, Avid’s, ARRI’s, Sony’s, Blackmagic Design’s and Canon’s published figures, as transcribed by Proxy-calc-Vue (Flamerinus), root6, Lazy Camera, On Set Pro and an unnamed author. Figures only were taken.',
+    'Apple’s, Avid’s, ARRI’s, Sony’s, Blackmagic Design’s and Canon’s published figures, as transcribed by Proxy-calc-Vue (Flamerinus), root6, On Set Pro and an unnamed author. Figures only were taken.',
   'gels.title': 'Gels',
   'gels.body':
     'LEE Filters’ brochure The Art of Light; Rosco’s and LEE’s product pages and Dan Berens’s table, as quoted by lz-scopes (Lars Zumpe); and an unnamed author’s gel library. Figures only were taken.',
