@@ -144,8 +144,7 @@ export const rigsSlice = createSlice({
 });
 
 const {rigRemoved, rigRestored} = rigsSlice.actions;
-export const {rigAdded, rigEdited, rigActivated, lensChosen} =
-  rigsSlice.actions;
+export const {rigEdited, rigActivated, lensChosen} = rigsSlice.actions;
 export const {selectActiveRig} = rigsSlice.selectors;
 
 export const selectLensChoice = (state: {
@@ -164,7 +163,7 @@ export const startRig =
   ): Thunk =>
   (dispatch, _, {clock}) => {
     dispatch(
-      rigAdded({
+      rigsSlice.actions.rigAdded({
         ...format,
         id: nanoid(),
         name: format.cameraName,

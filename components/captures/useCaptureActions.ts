@@ -30,6 +30,7 @@ export const useCaptureActions = (): CaptureActions => {
           title: captureText('share.uncropped.title'),
           detail: captureText('share.uncropped.detail'),
           action: commonText('action.share'),
+          harmless: true,
           onConfirm: openSheet,
         });
       } else {

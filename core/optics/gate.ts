@@ -19,10 +19,6 @@ export const fieldOf = (gate: Gate, focalMm: number, squeeze: number): Size => {
 export const angleAcross = (side: number): number =>
   (2 * Math.atan(side / 2) * 180) / Math.PI;
 
-/** The side of a field that spans this many degrees. */
-export const sideAcross = (degrees: number): number =>
-  2 * Math.tan((degrees * Math.PI) / 360);
-
 /** The focal length, in mm, with the same diagonal angle on a 36 × 24 mm frame. */
 export const fullFrameEquivalent = (
   gate: Gate,
