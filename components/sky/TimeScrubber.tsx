@@ -68,7 +68,7 @@ export const TimeScrubber = ({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={skyText('scrubber.label')}
         aria-valuemin={0}
         aria-valuemax={lastMinute}

@@ -7,7 +7,7 @@ const KIRITIMATI = {lat: 1.87, lon: -157.43};
 const SEARCH = 'Search for a town, or type coordinates';
 
 const stepOn = () =>
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},
   });
 

@@ -37,7 +37,12 @@ const sheet = StyleSheet.create({
     paddingVertical: 3,
     backgroundColor: FIXED.strip,
   },
-  title: {flexDirection: 'row', justifyContent: 'space-between', gap: 6},
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
   figure: {color: FIXED.onBar, fontSize: 14, fontWeight: '700'},
   caption: {color: FIXED.onBar, fontSize: 12},
   tags: {
