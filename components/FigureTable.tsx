@@ -18,6 +18,7 @@ const useSheet = themedSheet(colours => ({
   row: {flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule},
   label: {
     flex: 1,
+    minWidth: 0,
     paddingLeft: GUTTER,
     paddingRight: 8,
     paddingVertical: 9,
@@ -26,6 +27,7 @@ const useSheet = themedSheet(colours => ({
   },
   value: {
     flex: 1,
+    minWidth: 0,
     paddingLeft: 8,
     paddingRight: GUTTER,
     paddingVertical: 9,
