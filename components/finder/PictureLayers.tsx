@@ -54,27 +54,18 @@ const Surround = memo(({picture, ...marks}: SurroundMarksProps) => {
 
 const Eased = memo(
   ({growth, easing, children}: Growth & {children: ReactNode}) => (
-    <Animated.View style={[scaled(growth), easing ? EASE : AT_ONCE]}>
+    <Animated.View
+      style={[scaled(growth), easing ? EASE : AT_ONCE, easing && OFTEN_MOVED]}>
       {children}
     </Animated.View>
   ),
 );
 
-/** The lines ease with the backdrop, so they are true to it in every frame. */
-const EasedMarks = memo(
-  ({
-    growth,
-    easing,
-    picture,
-    ...marks
-  }: Growth & FinderMarksProps & {picture: Size}) => (
-    <Eased growth={growth} easing={easing}>
-      <View style={scaled(1 / growth)}>
-        <Svg {...picture}>
-          <FinderMarks {...marks} />
-        </Svg>
-      </View>
-    </Eased>
+const Marks = memo(
+  ({picture, ...marks}: FinderMarksProps & {picture: Size}) => (
+    <Svg {...picture}>
+      <FinderMarks {...marks} />
+    </Svg>
   ),
   isEqual,
 );
@@ -88,7 +79,7 @@ export const PictureLayers = ({
   children,
 }: PictureLayersProps) => {
   // A pinch eases from prime to prime. Any other switch shows at once.
-  const easing = pinching && !plan.stop.zoom;
+  const easing = pinching && !plan.stop.zoom && !plan.comparison;
   const lastRest = useRef(plan.scale);
   const rest = easing ? lastRest.current : plan.scale;
   useEffect(() => {
@@ -96,18 +87,29 @@ export const PictureLayers = ({
   });
   const growth = {growth: plan.scale / rest, easing};
   const {subject, seen, frame, comparison} = plan;
+  const marks = (
+    <Marks
+      picture={picture}
+      lines={lines}
+      plan={{subject, seen, frame, comparison, lines: plan.lines}}
+    />
+  );
   return (
     <>
       <View style={[scaled(rest / BACKDROP_SCALE), pinching && OFTEN_MOVED]}>
         <Eased {...growth}>{children}</Eased>
       </View>
       <Surround picture={picture} subject={subject} surround={lines.surround} />
-      <EasedMarks
-        {...growth}
-        picture={picture}
-        lines={lines}
-        plan={{subject, seen, frame, comparison, lines: plan.lines}}
-      />
+      {comparison ? (
+        <View style={StyleSheet.absoluteFill}>{marks}</View>
+      ) : (
+        // The lines ease with the backdrop, so they are true to it in every frame.
+        <Eased {...growth}>
+          <View style={[scaled(1 / growth.growth), easing && OFTEN_MOVED]}>
+            {marks}
+          </View>
+        </Eased>
+      )}
     </>
   );
 };

@@ -49,8 +49,9 @@ export const FocalDial = memo(
     const position = useSharedValue(Math.max(own, 0));
     // A browser follows a mouse drag with a click on the cell where it began.
     const dragging = useRef(false);
+    // A pinch can step faster than the strip could slide.
     const rest = useLatest((index: number) =>
-      position.set(withTiming(index, SETTLE)),
+      position.set(gesture === 'pinch' ? index : withTiming(index, SETTLE)),
     );
     useLayoutEffect(() => {
       if (restAt !== null) {

@@ -13,14 +13,18 @@ import {KeyedLine} from './KeyedLine';
 import {boxPath, cornersPath} from './paths';
 import {PlateMark} from './PlateMark';
 
+type Kit = Omit<Comparison, 'selected'>;
+
 const idOf = (stop: Stop) =>
   focalName(stop) + (stop.ownSqueeze ? `x${stop.ownSqueeze}` : '');
+
+const labelId = (stop: Stop) => `lens-label-${idOf(stop)}`;
 
 const FrameTarget = ({stop, rect}: LensFrame) => (
   <Rect testID={`lens-frame-${idOf(stop)}`} {...rect} fill="none" />
 );
 
-const KitFrames = memo(({frames, group}: Omit<Comparison, 'selected'>) => {
+const KitFrames = memo(({frames, group}: Kit) => {
   const labelled = frames.filter(({plate}) => plate).map(({rect}) => rect);
   const grouped = frames.filter(({plate}) => !plate).map(({rect}) => rect);
   const chip = group && middleOf(group.plate);
@@ -49,37 +53,43 @@ const KitFrames = memo(({frames, group}: Omit<Comparison, 'selected'>) => {
   );
 }, isEqual);
 
-/** Lens Compare. Only the selected frame and two labels are drawn anew on a switch. */
-export const CompareMarks = ({frames, group, selected}: Comparison) => {
-  const isSelected = ({stop}: LensFrame) => stop.key === selected.stop.key;
-  const inKit = frames.some(isSelected);
-  const labelled = inKit
-    ? frames.map(frame => (isSelected(frame) ? selected : frame))
-    : [...frames, selected];
-  return (
+const KitLabels = memo(
+  ({frames, group}: Kit) => (
     <>
-      <KitFrames frames={frames} group={group} />
-      {!inKit && <FrameTarget {...selected} />}
-      <KeyedLine d={boxPath(selected.rect)} colour={FIXED.amber} width={2.5} />
-      {labelled.map(
-        (frame, index) =>
-          frame.plate && (
+      {frames.map(
+        ({stop, plate, tooWide}) =>
+          plate && (
             <PlateMark
-              key={index}
-              testID={`lens-label-${idOf(frame.stop)}`}
-              {...frame.plate}
-              look={
-                frame === selected
-                  ? 'selected'
-                  : frame.tooWide
-                  ? 'tooWide'
-                  : 'plain'
-              }
+              key={stop.key}
+              testID={labelId(stop)}
+              {...plate}
+              look={tooWide ? 'tooWide' : 'plain'}
             />
           ),
       )}
       {group && (
         <PlateMark testID="lens-group" {...group.plate} look="button" />
+      )}
+    </>
+  ),
+  isEqual,
+);
+
+/** Lens Compare. Only the selected frame and its label, which lies over the plain one, are drawn anew on a switch. */
+export const CompareMarks = ({selected, ...kit}: Comparison) => {
+  const own = kit.frames.find(({stop}) => stop.key === selected.stop.key);
+  return (
+    <>
+      <KitFrames {...kit} />
+      {!own && <FrameTarget {...selected} />}
+      <KeyedLine d={boxPath(selected.rect)} colour={FIXED.amber} width={2.5} />
+      <KitLabels {...kit} />
+      {selected.plate && (
+        <PlateMark
+          testID={own?.plate ? undefined : labelId(selected.stop)}
+          {...selected.plate}
+          look="selected"
+        />
       )}
     </>
   );
