@@ -38,7 +38,6 @@ export interface NavigationPort {
   pop(screenId: string): void;
   /** Closes the whole modal that holds the screen, if one does. */
   dismiss(screenId: string): void;
-  selectTab(name: TabName): void;
   setTabsVisible(screenId: string, visible: boolean): void;
   /** iOS's swipe from the edge, which leaves a screen without asking it. */
   allowSwipeBack?(screenId: string, allowed: boolean): void;

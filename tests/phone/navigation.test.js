@@ -109,7 +109,7 @@ test('a screen that has already appeared knows it, and follows tab changes', asy
   const [finder, sun] = [watch('Viewfinder'), watch('Sun')];
   await run(() => fireEvent.press(visible().getByText(TABS[1].title)));
   expect(showing()).toBe('Sun');
-  await run(() => navigation.selectTab('Viewfinder'));
+  await run(() => fireEvent.press(visible().getByText(TABS[0].title)));
   expect(finder).toEqual([true, false, true]);
   expect(sun).toEqual([false, true, false]);
 });

@@ -80,7 +80,6 @@ export const createNavigator = (): ReactNavigator => {
   return {
     Host,
     topScreen: () => topRoute(routes.get())?.name,
-    selectTab,
     register: (table, entries, onLaunch) => {
       screens = table;
       tabs = entries;

@@ -27,7 +27,6 @@ export const createPhoneNavigation = (): NavigationPort => {
   const modalOf = new Map<string, string>();
   let screens: Record<ScreenName, ScreenEntry>;
   let tabs: TabEntry[] = [];
-  let tabsId = '';
   let made = 0;
 
   const screen = (name: ScreenName, role: ScreenRole, params: object = {}) => {
@@ -38,7 +37,7 @@ export const createPhoneNavigation = (): NavigationPort => {
     stack: {id, options, children: [screen(name, 'root')]},
   });
   const tabsRoot = () => {
-    tabsId = `Tabs-${++made}`;
+    const tabsId = `Tabs-${++made}`;
     const children = tabs.map(tab =>
       rootStack(tab.name, `${tabsId}-${tab.name}`, tabOptions(tab)),
     );
@@ -100,10 +99,6 @@ export const createPhoneNavigation = (): NavigationPort => {
         move(modalId, () => Navigation.dismissModal(modalId));
       }
     },
-    selectTab: name =>
-      Navigation.mergeOptions(tabsId, {
-        bottomTabs: {currentTabId: `${tabsId}-${name}`},
-      }),
     setTabsVisible: (screenId, visible) =>
       Navigation.mergeOptions(screenId, {
         bottomTabs: {visible, drawBehind: !visible},
