@@ -19,6 +19,10 @@ export const fieldOf = (gate: Gate, focalMm: number, squeeze: number): Size => {
 export const angleAcross = (side: number): number =>
   (2 * Math.atan(side / 2) * 180) / Math.PI;
 
+/** The tangent of half an angle of view, given in degrees. */
+export const tangentOf = (degrees: number): number =>
+  Math.tan((degrees * Math.PI) / 360);
+
 /** The focal length, in mm, with the same diagonal angle on a 36 × 24 mm frame. */
 export const fullFrameEquivalent = (
   gate: Gate,

@@ -1,6 +1,7 @@
 import type {Size} from '../../../typings/geometry';
 import type {PhoneLens} from '../../../typings/viewfinder';
 import {simulator} from '../simulator';
+import {tangentOf} from '../../../core/optics/gate';
 
 /** No browser reports a camera's angle, and most webcams are near this. */
 const USUAL_DEGREES = 65;
@@ -26,7 +27,7 @@ export const lensOf = (
   return {
     id: stream.getVideoTracks()[0].label,
     name: 'Webcam',
-    tangent: Math.tan(((feedAngle ?? USUAL_DEGREES) * Math.PI) / 360),
+    tangent: tangentOf(feedAngle ?? USUAL_DEGREES),
     aspect: Math.max(width / height, height / width),
     fixedShape: width < height ? 'portrait' : 'landscape',
     maxZoom: 1,

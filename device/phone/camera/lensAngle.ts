@@ -1,4 +1,5 @@
 import type {PhoneLens} from '../../../typings/viewfinder';
+import {tangentOf} from '../../../core/optics/gate';
 
 export type LensAngle = Pick<PhoneLens, 'tangent' | 'trust'>;
 
@@ -13,8 +14,6 @@ export type LensKind = keyof typeof LENS_KINDS;
 
 // Half the long side of a 4:3 frame with a 35 mm still's diagonal.
 const HALF_WIDTH_MM = 17.31;
-
-const tangentOf = (degrees: number) => Math.tan((degrees * Math.PI) / 360);
 
 /** The first number after a label, or NaN. */
 const figure = (description: string, label: string) =>
