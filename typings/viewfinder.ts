@@ -1,4 +1,5 @@
 import type {Gate} from './camera';
+import type {Size} from './geometry';
 import type {LensChoice, Rig} from './rig';
 
 export type AngleTrust = 'calibrated' | 'reported' | 'estimated';
@@ -58,4 +59,19 @@ export interface Scene {
   choice: LensChoice;
   lines: FrameLineSet;
   compare: boolean;
+}
+
+/** Where a scene is shown, and through what. */
+export interface FinderView {
+  picture: Size;
+  /** Empty when there is no camera. For a saved photo, one lens that sees what it shows. */
+  phoneLenses: PhoneLens[];
+  /** True when the feed's long side is vertical. */
+  upright: boolean;
+  /** The words that labels use. */
+  words: {gate: string; zoom: string};
+  /** Points left around the gate. 0 crops to it. */
+  margin?: number;
+  /** Stays on this phone lens for now, as during a pinch. */
+  heldLens?: PhoneLens;
 }

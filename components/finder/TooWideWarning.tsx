@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {WARNING_SIZE, type TooWide} from '../../core/viewfinder/plan';
+import {WARNING_SIZE, type TooWide} from '../../core/viewfinder/tooWide';
 import {FIXED} from '../../helpers/colours';
 import {useAnnounce} from '../../helpers/announce';
 import {finderText} from './messages';

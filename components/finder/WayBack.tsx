@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {WAY_BACK_SIZE} from '../../core/viewfinder/plan';
+import {WAY_BACK_SIZE} from '../../core/viewfinder/kitLayout';
 import {FIXED} from '../../helpers/colours';
 import {Glyph} from '../Glyph';
 import {Touchable} from '../Touchable';

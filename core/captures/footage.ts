@@ -1,8 +1,7 @@
 import type {Footage} from '../../typings/capture';
 import type {Size} from '../../typings/geometry';
-import type {FeedState} from '../../typings/viewfinder';
+import type {FeedState, FinderView} from '../../typings/viewfinder';
 import {scaleSize} from '../optics/framing';
-import type {FinderView} from '../viewfinder/plan';
 
 /** A file's long side spans the feed's, though its short side need not. */
 export const footageOf = (

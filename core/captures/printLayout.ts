@@ -1,7 +1,8 @@
 import type {Footage, FrameSetup, PhotoPlacement} from '../../typings/capture';
 import type {Size} from '../../typings/geometry';
+import type {FinderView} from '../../typings/viewfinder';
 import {scaleSize} from '../optics/framing';
-import {planFinder, type FinderPlan, type FinderView} from '../viewfinder/plan';
+import {planFinder, type FinderPlan} from '../viewfinder/plan';
 import {spanOf} from '../viewfinder/rects';
 import {asPhone, footageField} from './footage';
 import {sceneOf} from './setup';

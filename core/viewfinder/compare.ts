@@ -1,7 +1,13 @@
 import type {Rect, Size} from '../../typings/geometry';
 import {squeezeName} from '../optics/lenses';
 import {trimDecimals} from '../units/decimals';
-import {PLATE_HEIGHT, plateBoard, plateWidth, type Plate} from './plates';
+import {
+  PLATE_HEIGHT,
+  plateBoard,
+  plateWidth,
+  type Plate,
+  type PlateBoard,
+} from './plates';
 import type {Stop} from './stops';
 
 export interface LensFrame {
@@ -53,15 +59,16 @@ const groupName = (frames: LensFrame[]): string => {
   return [...ends].map(focalMm => focalName({focalMm})).join('–');
 };
 
-/** Labels the frames from the widest inwards. The first that finds no room starts the group. */
+/**
+ * Labels the frames from the widest inwards. The first that finds no room starts the group.
+ * The function returned adds a selection, which moves none of those labels.
+ */
 export const labelFrames = (
   bare: LensFrame[],
-  chosen: LensFrame,
   picture: Size,
   reserved: Rect[],
   zoomName: string,
-): Comparison => {
-  const board = plateBoard(picture, reserved);
+): ((chosen: LensFrame) => Comparison) => {
   const centre = picture.width / 2;
   const spare = {
     ...SPARE,
@@ -74,7 +81,7 @@ export const labelFrames = (
       stop,
       stop.ownSqueeze ? '' : zoomName,
     )}`.trim();
-  const atCorner = (frame: LensFrame, index: number) => {
+  const atCorner = (board: PlateBoard, frame: LensFrame, index: number) => {
     const text = textOf(frame);
     const {width, height} = frame.rect;
     const across = width / plateWidth(focalName(frame.stop));
@@ -88,9 +95,10 @@ export const labelFrames = (
       : undefined;
   };
 
+  const board = plateBoard(picture, reserved);
   let grouping = false;
   const frames = bare.map((frame, index) => {
-    const cornered = grouping ? undefined : atCorner(frame, index);
+    const cornered = grouping ? undefined : atCorner(board, frame, index);
     // The widest is always labelled, so that each zoom into the group leaves fewer lenses.
     const plate =
       cornered ??
@@ -108,14 +116,18 @@ export const labelFrames = (
       centre,
       first.rect.y + first.rect.height + PLATE_HEIGHT,
     );
+  const group = chip ? {first, plate: chip} : null;
 
-  const plate =
-    frames.find(({stop}) => stop.key === chosen.stop.key)?.plate ??
-    atCorner(chosen, 3) ??
-    board.inColumn(textOf(chosen), centre, chosen.rect.y - PLATE_HEIGHT);
-  return {
-    frames,
-    group: chip ? {first, plate: chip} : null,
-    selected: {...chosen, plate},
+  const labelApart = (chosen: LensFrame) => {
+    const copy = board.copy();
+    return (
+      atCorner(copy, chosen, 3) ??
+      copy.inColumn(textOf(chosen), centre, chosen.rect.y - PLATE_HEIGHT)
+    );
+  };
+  return chosen => {
+    const own = frames.find(({stop}) => stop.key === chosen.stop.key);
+    const plate = own?.plate ?? labelApart(chosen);
+    return {frames, group, selected: {...chosen, plate}};
   };
 };

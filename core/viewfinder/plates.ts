@@ -31,6 +31,8 @@ export interface PlateBoard {
   ): Plate | undefined;
   /** Takes the free place nearest to `y`, centred on `x`. */
   inColumn(text: string, x: number, y: number): Plate | undefined;
+  /** A board with the same places taken, for a label that will not stay. */
+  copy(): PlateBoard;
 }
 
 /** Hands out places for labels: inside the picture, off its middle and clear of one another. */
@@ -91,5 +93,6 @@ export const plateBoard = (picture: Size, reserved: Rect[]): PlateBoard => {
         }
       }
     },
+    copy: () => plateBoard(picture, taken),
   };
 };

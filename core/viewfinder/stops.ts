@@ -1,5 +1,9 @@
+import memoizeOne from 'memoize-one';
+import type {Gate} from '../../typings/camera';
+import type {Size} from '../../typings/geometry';
 import type {Lens, LensChoice} from '../../typings/rig';
 import type {RigOptics} from '../../typings/viewfinder';
+import {fieldOf} from '../optics/gate';
 import {squeezeInForce} from '../optics/lenses';
 
 /** A place where the selection can rest: a prime, a point of a zoom, or a typed length. */
@@ -34,6 +38,9 @@ export const stopOf = (rig: RigOptics, {lensId, focalMm}: LensChoice): Stop =>
     focalMm,
   );
 
+export const gateField = (gate: Gate, {focalMm, squeeze}: Stop): Size =>
+  fieldOf(gate, focalMm, squeeze);
+
 /** By width of view, so that a 50 mm 2× stands beside a spherical 25 mm. */
 export const widestFirst = (a: Stop, b: Stop): number =>
   a.focalMm / a.squeeze - b.focalMm / b.squeeze ||
@@ -41,7 +48,7 @@ export const widestFirst = (a: Stop, b: Stop): number =>
   Number(a.key > b.key) - Number(a.key < b.key);
 
 /** Every prime, and both ends of every zoom, widest first. */
-export const kitStops = (rig: RigOptics): Stop[] =>
+export const kitStops = memoizeOne((rig: RigOptics): Stop[] =>
   rig.lenses
     .flatMap(lens =>
       (lens.longEndMm ? [lens.focalMm, lens.longEndMm] : [lens.focalMm]).map(
@@ -49,7 +56,8 @@ export const kitStops = (rig: RigOptics): Stop[] =>
       ),
     )
     .sort(widestFirst)
-    .filter((stop, index, sorted) => stop.key !== sorted[index - 1]?.key);
+    .filter((stop, index, sorted) => stop.key !== sorted[index - 1]?.key),
+);
 
 /** The same list when it already has the stop. */
 export const withStop = (stops: Stop[], stop: Stop): Stop[] =>

@@ -40,7 +40,7 @@ function* zoomLevels(scene, view) {
     );
     expect(action).toBe('zoomIn');
     const before = plan.comparison.frames.length;
-    plan = planFinder({...scene, choice: stop}, {...view, zoomedTo: stop});
+    plan = planFinder({...scene, choice: stop}, view, stop);
     expect(plan.comparison.frames.length).toBeLessThan(before);
     yield plan;
   }
@@ -105,7 +105,8 @@ test('every prime and both ends of every zoom can be tapped', () => {
 test('the picture, frames and labels stay still while the selection moves', () => {
   forAnyKit((scene, view) => {
     const [first, second] = [scene.choice, choiceOf(scene.rig.lenses[0])].map(
-      choice => planFinder({...scene, choice}, view),
+      // A new view each time, so that nothing is remembered.
+      choice => planFinder({...scene, choice}, {...view}),
     );
     expect(second.scale).toBe(first.scale);
     expect(second.request).toEqual(first.request);

@@ -2,13 +2,13 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
 import {asPhone} from '../../core/captures/footage';
 import {sceneOf} from '../../core/captures/setup';
-import {isTooWide} from '../../core/viewfinder/plan';
 import {
   kitStops,
   stopOf,
   widestFirst,
   withStop,
 } from '../../core/viewfinder/stops';
+import {isTooWide} from '../../core/viewfinder/tooWide';
 import {useFinderPlan} from '../../helpers/finderPlan';
 import {useLatest} from '../../helpers/latest';
 import {useLensSelection, useShownLens} from '../../helpers/lensSelection';
@@ -27,9 +27,10 @@ export const useSavedFinder = (
   const selection = useLensSelection(rig, settled, setSettled);
   const {choice} = useShownLens(selection);
   const phone = useMemo(() => asPhone(photo), [photo]);
+  const saved = useMemo(() => sceneOf(setup), [setup]);
   const scene = useMemo(
-    () => sceneOf({...setup, choice, compare}),
-    [setup, choice, compare],
+    () => ({...saved, choice, compare}),
+    [saved, choice, compare],
   );
   const view = useMemo(
     () => picture && {...phone, picture, words: FINDER_WORDS},

@@ -1,11 +1,16 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
-import type {FinderPlan, FinderView} from '../../core/viewfinder/plan';
+import type {FinderPlan} from '../../core/viewfinder/plan';
 import type {Stop} from '../../core/viewfinder/stops';
 import {useFinderPlan} from '../../helpers/finderPlan';
 import {useShownLens, type LensSelection} from '../../helpers/lensSelection';
 import type {FinderState} from '../../store/finder';
-import type {FeedState, RigOptics, Scene} from '../../typings/viewfinder';
+import type {
+  FeedState,
+  FinderView,
+  RigOptics,
+  Scene,
+} from '../../typings/viewfinder';
 
 export interface LiveFinderInput
   extends Pick<FinderView, 'picture' | 'phoneLenses' | 'upright'> {
@@ -55,18 +60,11 @@ export const useLiveFinder = ({
   });
   const heldLens = gesture ? last.current.request?.lens : undefined;
   const view = useMemo(
-    // A frame shot in Lens Compare holds every lens, not only those zoomed in on.
-    () => ({
-      picture,
-      phoneLenses,
-      upright,
-      heldLens,
-      words: FINDER_WORDS,
-      ...(busy && {zoomedTo: null}),
-    }),
-    [picture, phoneLenses, upright, heldLens, busy],
+    () => ({picture, phoneLenses, upright, heldLens, words: FINDER_WORDS}),
+    [picture, phoneLenses, upright, heldLens],
   );
-  const [plan, zoomTo] = useFinderPlan(scene, view);
+  // A frame shot in Lens Compare holds every lens, not only those zoomed in on.
+  const [plan, zoomTo] = useFinderPlan(scene, view, busy);
 
   const held = last.current.request;
   // A camera shows a few frames at its old zoom after it reports the new, so zooming in waits for the fingers to lift.

@@ -2,7 +2,7 @@ import {memo, useCallback, useLayoutEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {mountedLensName} from '../../../core/optics/lenses';
-import {isTooWide} from '../../../core/viewfinder/plan';
+import {isTooWide} from '../../../core/viewfinder/tooWide';
 import {stopOf, withStop, type Stop} from '../../../core/viewfinder/stops';
 import {FIXED} from '../../../helpers/colours';
 import {useLatest} from '../../../helpers/latest';

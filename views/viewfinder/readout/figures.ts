@@ -1,13 +1,9 @@
 import {scaleSize} from '../../../core/optics/framing';
-import {
-  angleAcross,
-  fieldOf,
-  fullFrameEquivalent,
-} from '../../../core/optics/gate';
+import {angleAcross, fullFrameEquivalent} from '../../../core/optics/gate';
 import {trimDecimals} from '../../../core/units/decimals';
 import {formatLength} from '../../../core/units/length';
 import {mainFrameIn} from '../../../core/viewfinder/frameLines';
-import type {Stop} from '../../../core/viewfinder/stops';
+import {gateField, type Stop} from '../../../core/viewfinder/stops';
 import type {FinderState} from '../../../store/finder';
 import type {Gate} from '../../../typings/camera';
 import type {Size} from '../../../typings/geometry';
@@ -33,10 +29,9 @@ export const figuresFor = (
   finder: FinderState,
   units: Units,
 ): Record<FigureName, (stop: Stop) => string> => {
-  const field = ({focalMm, squeeze}: Stop) => fieldOf(gate, focalMm, squeeze);
-  const frame = (stop: Stop) => mainFrameIn(field(stop), finder);
+  const frame = (stop: Stop) => mainFrameIn(gateField(gate, stop), finder);
   return {
-    gateAngles: stop => angles(field(stop)),
+    gateAngles: stop => angles(gateField(gate, stop)),
     frameAngles: stop => angles(frame(stop)),
     fullFrame: ({focalMm, squeeze}) =>
       `${trimDecimals(fullFrameEquivalent(gate, focalMm, squeeze), 1)} mm`,

@@ -1,0 +1,45 @@
+import memoizeOne from 'memoize-one';
+import type {Gate} from '../../typings/camera';
+import type {Rect} from '../../typings/geometry';
+import type {FinderView, FrameLineSet} from '../../typings/viewfinder';
+import {desqueeze} from '../optics/gate';
+import {fillPicture} from './fitting';
+import {layOutFrameLines, mainFrameIn, type FrameLines} from './frameLines';
+import {warningIn} from './tooWide';
+
+interface GateLayout {
+  /** Points to a millimetre of the desqueezed gate. */
+  enlargement: number;
+  subject: Rect;
+  frame: Rect;
+  lines: FrameLines;
+}
+
+/** One lens's rectangles. They come from millimetres, so every focal length shares them. */
+export const layOutGate = memoizeOne(
+  (
+    gate: Gate,
+    lines: FrameLineSet,
+    view: FinderView,
+    squeeze: number,
+    warned: boolean,
+  ): GateLayout => {
+    const {picture, words} = view;
+    const gateMm = desqueeze(gate, squeeze);
+    const frameMm = mainFrameIn(gateMm, lines);
+    const filling = lines.fill ? frameMm : gateMm;
+    const {enlargement, place} = fillPicture(filling, view);
+    return {
+      enlargement,
+      subject: place(filling),
+      frame: place(frameMm),
+      lines: layOutFrameLines(
+        place(gateMm),
+        lines,
+        picture,
+        warned ? [warningIn(picture)] : [],
+        words.gate,
+      ),
+    };
+  },
+);
