@@ -1,8 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {array, boolean, enums, nullable, number, size, type} from 'superstruct';
+import {array, boolean, enums, nullable, type} from 'superstruct';
 import {ASPECT_RATIO, DISTANCE} from '../core/input/rules';
 import {snapRatio, STANDARD_RATIOS} from '../core/viewfinder/frameLines';
 import type {FrameLineSet} from '../typings/viewfinder';
+import {within} from './numberShape';
 
 export interface FinderState extends FrameLineSet {
   compare: boolean;
@@ -23,7 +24,7 @@ const initialState: FinderState = {
   subjectDistanceM: 3,
 };
 
-const ratio = size(number(), ASPECT_RATIO.min, ASPECT_RATIO.max);
+const ratio = within(ASPECT_RATIO);
 
 export const finderShape = type({
   ratios: array(ratio),
@@ -35,7 +36,7 @@ export const finderShape = type({
   grid: boolean(),
   level: boolean(),
   compare: boolean(),
-  subjectDistanceM: size(number(), DISTANCE.min, DISTANCE.max),
+  subjectDistanceM: within(DISTANCE),
 });
 
 export const finderSlice = createSlice({

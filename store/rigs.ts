@@ -1,20 +1,6 @@
 import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
-import {
-  array,
-  boolean,
-  nullable,
-  number,
-  optional,
-  size,
-  string,
-  type,
-} from 'superstruct';
-import {
-  FOCAL_LENGTH,
-  GATE_SIDE,
-  SQUEEZE,
-  type NumberRule,
-} from '../core/input/rules';
+import {array, boolean, nullable, optional, string, type} from 'superstruct';
+import {FOCAL_LENGTH, GATE_SIDE, SQUEEZE} from '../core/input/rules';
 import {chooseFocal, lensReaches} from '../core/optics/lenses';
 import type {Format} from '../typings/camera';
 import type {
@@ -25,6 +11,7 @@ import type {
   Rig,
 } from '../typings/rig';
 import {noticeShown} from './notice';
+import {within} from './numberShape';
 import type {Thunk} from './thunk';
 
 interface RigsState {
@@ -42,8 +29,6 @@ const COMMON_PRIMES = [18, 25, 35, 50, 75, 100];
 const FIRST_FOCAL_MM = 35;
 
 const initialState: RigsState = {items: [], active: null};
-
-const within = ({min, max}: NumberRule) => size(number(), min, max);
 
 export const rigsShape = type({
   items: array(
