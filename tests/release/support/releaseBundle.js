@@ -3,13 +3,13 @@ const {mkdirSync, readFileSync, statSync} = require('node:fs');
 const {availableParallelism} = require('node:os');
 const path = require('node:path');
 const {promisify} = require('node:util');
+const {HERMES_FOLDER} = require('../../../scripts/hermesFolder');
 
 const ROOT = path.join(__dirname, '../../..');
-const FOLDERS = {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'};
 const HERMESC = path.join(
   ROOT,
   'node_modules/hermes-compiler/hermesc',
-  FOLDERS[process.platform],
+  HERMES_FOLDER,
   'hermesc',
 );
 
