@@ -7,10 +7,12 @@ import type {RigOptics} from '../typings/viewfinder';
 import {useDevice} from './device';
 import {useLatest} from './latest';
 
-interface Moving {
-  /** Null for a tap, between its showing and its being stored. */
-  gesture: 'pinch' | 'dial' | null;
-  choice: LensChoice;
+/** Null for a tap, and at rest. */
+type LensGesture = 'pinch' | 'dial' | null;
+
+interface ShownLens {
+  stop: Stop;
+  gesture: LensGesture;
 }
 
 /** These functions never change. */
@@ -25,20 +27,18 @@ export interface LensControls {
 
 /** This stays the same during a gesture. Only the parts that call `useShownLens` render as it moves. */
 export interface LensSelection {
-  /** The choice before the gesture under way. `onChoose` hears of the next when the fingers lift. */
-  settled: LensChoice;
+  /** The lens before the gesture under way. `onChoose` hears of the next when the fingers lift. */
+  settled: Stop;
   stops: Stop[];
   controls: LensControls;
-  live: Observable<Moving | null>;
+  /** Null while the settled lens shows. */
+  live: Observable<ShownLens | null>;
 }
 
-/** The choice under the fingers. An external store renders within the touch's own frame, where state would wait for the next. */
-export const useShownLens = ({
-  settled,
-  live,
-}: LensSelection): {choice: LensChoice; gesture: Moving['gesture']} =>
+/** The lens under the fingers. An external store renders within the touch's own frame, where state would wait for the next. */
+export const useShownLens = ({settled, live}: LensSelection): ShownLens =>
   useSyncExternalStore(live.subscribe, live.get) ?? {
-    choice: settled,
+    stop: settled,
     gesture: null,
   };
 
@@ -48,21 +48,25 @@ const same = (a: LensChoice, b: LensChoice) =>
 /** Switches lens by tap, pinch and dial. While `frozen`, nothing switches. */
 export const useLensSelection = (
   rig: RigOptics,
-  settled: LensChoice,
+  chosen: LensChoice,
   onChoose: (choice: LensChoice) => void,
   frozen = false,
 ): LensSelection => {
   const {system} = useDevice();
-  const [live] = useState(() => observable<Moving | null>(null));
+  const [live] = useState(() => observable<ShownLens | null>(null));
   const stops = useMemo(() => kitStops(rig), [rig]);
+  const settled = useMemo(() => stopOf(rig, chosen), [rig, chosen]);
   const pinch = useRef<ReturnType<typeof followPinch> | null>(null);
   // A zoom that was picked keeps the pinch. One that a pinch stepped onto is only passed through.
   const onZoom = useRef(true);
 
-  const latest = useRef<Moving | null>(null);
-  const show = useLatest(() => live.set(latest.current));
+  const latest = useRef<{gesture: LensGesture; choice: LensChoice}>(null);
+  const show = useLatest(() => {
+    const now = latest.current;
+    live.set(now && {gesture: now.gesture, stop: stopOf(rig, now.choice)});
+  });
 
-  const move = (gesture: Moving['gesture'], {lensId, focalMm}: LensChoice) => {
+  const move = (gesture: LensGesture, {lensId, focalMm}: LensChoice) => {
     const choice = {lensId, focalMm};
     const last = latest.current?.choice;
     if (frozen || (last && same(last, choice))) {
@@ -81,7 +85,7 @@ export const useLensSelection = (
   };
 
   const pinchBy = useLatest((factor: number) => {
-    pinch.current ??= followPinch(stops, stopOf(rig, settled), onZoom.current);
+    pinch.current ??= followPinch(stops, settled, onZoom.current);
     move('pinch', pinch.current(factor));
   });
 

@@ -1,10 +1,9 @@
 import {memo, useEffect, useRef, type ReactNode} from 'react';
-import isEqual from 'react-fast-compare';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import type {FinderPlan} from '../../core/viewfinder/plan';
-import {OFTEN_MOVED} from '../../helpers/oftenMoved';
+import {OFTEN_MOVED} from '../../helpers/browserHints';
 import type {Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
 import {FinderMarks, type FinderMarksProps} from './marks/FinderMarks';
@@ -24,6 +23,18 @@ interface Growth {
   easing: boolean;
 }
 
+interface BackdropProps extends Growth {
+  scale: number;
+  pinching: boolean;
+  children: ReactNode;
+}
+
+/** The plan is spread, so that a switch which changes none of these parts draws nothing. */
+type MarksProps = FinderMarksProps['plan'] & {
+  picture: Size;
+  aids: FrameLineSet;
+};
+
 /** The backdrop is laid out once, at this many points across a field of 1, so a switch only changes a transform. */
 export const BACKDROP_SCALE = 800;
 
@@ -33,6 +44,10 @@ const EASE = {
   transitionTimingFunction: 'ease-out',
 } as const;
 const AT_ONCE = {...EASE, transitionDuration: 0};
+
+const sheet = StyleSheet.create({
+  marks: {position: 'absolute', left: 0, top: 0},
+});
 
 const scaled = (scale: number) => [
   StyleSheet.absoluteFill,
@@ -50,7 +65,7 @@ const Surround = memo(({picture, ...marks}: SurroundMarksProps) => {
       <SurroundMarks picture={whole} {...marks} />
     </Svg>
   );
-}, isEqual);
+});
 
 const Eased = memo(
   ({growth, easing, children}: Growth & {children: ReactNode}) => (
@@ -61,14 +76,26 @@ const Eased = memo(
   ),
 );
 
-const Marks = memo(
-  ({picture, ...marks}: FinderMarksProps & {picture: Size}) => (
-    <Svg {...picture}>
-      <FinderMarks {...marks} />
-    </Svg>
-  ),
-  isEqual,
-);
+const Marks = memo(({picture, aids, ...plan}: MarksProps) => (
+  <Svg {...picture} style={sheet.marks}>
+    <FinderMarks plan={plan} lines={aids} />
+  </Svg>
+));
+
+/** One lens's lines ease with the backdrop, so they are true to it in every frame. */
+const EasedMarks = memo(({growth, easing, ...marks}: Growth & MarksProps) => (
+  <Eased growth={growth} easing={easing}>
+    <View style={[scaled(1 / growth), easing && OFTEN_MOVED]}>
+      <Marks {...marks} />
+    </View>
+  </Eased>
+));
+
+const Backdrop = memo(({scale, pinching, ...eased}: BackdropProps) => (
+  <View style={[scaled(scale / BACKDROP_SCALE), pinching && OFTEN_MOVED]}>
+    <Eased {...eased} />
+  </View>
+));
 
 /** The backdrop, the surround and the lines. */
 export const PictureLayers = ({
@@ -87,28 +114,25 @@ export const PictureLayers = ({
   });
   const growth = {growth: plan.scale / rest, easing};
   const {subject, seen, frame, comparison} = plan;
-  const marks = (
-    <Marks
-      picture={picture}
-      lines={lines}
-      plan={{subject, seen, frame, comparison, lines: plan.lines}}
-    />
-  );
+  const marks = {
+    picture,
+    aids: lines,
+    subject,
+    seen,
+    frame,
+    comparison,
+    lines: plan.lines,
+  };
   return (
     <>
-      <View style={[scaled(rest / BACKDROP_SCALE), pinching && OFTEN_MOVED]}>
-        <Eased {...growth}>{children}</Eased>
-      </View>
+      <Backdrop scale={rest} pinching={pinching} {...growth}>
+        {children}
+      </Backdrop>
       <Surround picture={picture} subject={subject} surround={lines.surround} />
       {comparison ? (
-        <View style={StyleSheet.absoluteFill}>{marks}</View>
+        <Marks {...marks} />
       ) : (
-        // The lines ease with the backdrop, so they are true to it in every frame.
-        <Eased {...growth}>
-          <View style={[scaled(1 / growth.growth), easing && OFTEN_MOVED]}>
-            {marks}
-          </View>
-        </Eased>
+        <EasedMarks {...growth} {...marks} />
       )}
     </>
   );

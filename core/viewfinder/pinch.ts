@@ -1,5 +1,5 @@
 import type {LensChoice} from '../../typings/rig';
-import {withStop, type Stop} from './stops';
+import {indexOfStop, withStop, type Stop} from './stops';
 
 /** Fingers spread by 18% for each prime. */
 const STEP = Math.log(1.18);
@@ -56,7 +56,7 @@ export const followPinch = (
     .slice(1)
     .map((to, from) => legBetween(stops[from], to, kit));
 
-  let index = stops.findIndex(({key}) => key === start.key);
+  let index = indexOfStop(stops, start);
   // How far the fingers are beyond stops[index], as the log of their scale.
   let beyond = 0;
   const legAhead = (): Leg | undefined => legs[beyond > 0 ? index : index - 1];

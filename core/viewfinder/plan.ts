@@ -5,7 +5,14 @@ import {fitFeed, type Fitting} from './fitting';
 import type {FrameLines} from './frameLines';
 import {layOutGate} from './gateLayout';
 import {layOutKit} from './kitLayout';
-import {gateField, kitStops, stopOf, widestFirst, type Stop} from './stops';
+import {
+  gateField,
+  indexOfStop,
+  kitStops,
+  stopOf,
+  widestFirst,
+  type Stop,
+} from './stops';
 import {measureTooWide, type TooWide} from './tooWide';
 
 export interface FinderPlan extends Fitting {
@@ -37,7 +44,7 @@ export const planFinder = (
 
   if (scene.compare) {
     const from = zoomedTo && widestFirst(stop, zoomedTo) >= 0 ? zoomedTo : null;
-    const guest = kitStops(rig).some(({key}) => key === stop.key) ? null : stop;
+    const guest = indexOfStop(kitStops(rig), stop) < 0 ? stop : null;
     const {fitting, select} = layOutKit(rig, lines, view, from, guest);
     const comparison = select(stop);
     return {

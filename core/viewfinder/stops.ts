@@ -59,8 +59,10 @@ export const kitStops = memoizeOne((rig: RigOptics): Stop[] =>
     .filter((stop, index, sorted) => stop.key !== sorted[index - 1]?.key),
 );
 
+/** −1 when the list lacks it. */
+export const indexOfStop = (stops: Stop[], stop: Stop): number =>
+  stops.findIndex(({key}) => key === stop.key);
+
 /** The same list when it already has the stop. */
 export const withStop = (stops: Stop[], stop: Stop): Stop[] =>
-  stops.some(({key}) => key === stop.key)
-    ? stops
-    : [...stops, stop].sort(widestFirst);
+  indexOfStop(stops, stop) >= 0 ? stops : [...stops, stop].sort(widestFirst);

@@ -67,6 +67,33 @@ describe.each([
     expect(await shows(135)).toBe(true);
   });
 
+  test('the dial centres the lens after a drag, a tap and a pinch', async () => {
+    const {page, fingers, box, centre} = await openFinder({}, viewport);
+    const marker = middleOf(await box('dial'));
+    const offCentre = async focal => {
+      const cell = page.getByRole('button', {name: `${focal} mm`, exact: true});
+      const deadline = Date.now() + 5000;
+      let off;
+      do {
+        const {x, y} = middleOf(await cell.boundingBox());
+        off = Math.round(Math.hypot(x - marker.x, y - marker.y));
+      } while (off && Date.now() < deadline);
+      return off;
+    };
+    await fingers.drag(
+      marker,
+      viewport === PORTRAIT ? {x: -125, y: 0} : {x: 0, y: -125},
+    );
+    expect(await offCentre(75)).toBe(0);
+    await page.getByRole('button', {name: '35 mm', exact: true}).tap();
+    expect(await offCentre(35)).toBe(0);
+    await fingers.pinch(centre, 150, 150 * 1.18 ** 3, {lift: false, steps: 24});
+    expect(await offCentre(100)).toBe(0);
+    expect(
+      await page.getByLabel('Focal length', {exact: true}).textContent(),
+    ).toBe('100');
+  });
+
   test('a hold locks where it is, and a tap releases', async () => {
     const {page, fingers, centre, feed, until} = await openFinder({}, viewport);
     await fingers.hold({x: centre.x + 80, y: centre.y}, () =>

@@ -2,12 +2,7 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
 import {asPhone} from '../../core/captures/footage';
 import {sceneOf} from '../../core/captures/setup';
-import {
-  kitStops,
-  stopOf,
-  widestFirst,
-  withStop,
-} from '../../core/viewfinder/stops';
+import {widestFirst, withStop} from '../../core/viewfinder/stops';
 import {isTooWide} from '../../core/viewfinder/tooWide';
 import {useFinderPlan} from '../../helpers/finderPlan';
 import {useLatest} from '../../helpers/latest';
@@ -25,12 +20,13 @@ export const useSavedFinder = (
   const [settled, setSettled] = useState(setup.choice);
   const [compare, setCompare] = useState(true);
   const selection = useLensSelection(rig, settled, setSettled);
-  const {choice} = useShownLens(selection);
+  const {stop} = useShownLens(selection);
+  const {lensId, focalMm} = stop;
   const phone = useMemo(() => asPhone(photo), [photo]);
   const saved = useMemo(() => sceneOf(setup), [setup]);
   const scene = useMemo(
-    () => ({...saved, choice, compare}),
-    [saved, choice, compare],
+    () => ({...saved, choice: {lensId, focalMm}, compare}),
+    [saved, lensId, focalMm, compare],
   );
   const view = useMemo(
     () => picture && {...phone, picture, words: FINDER_WORDS},
@@ -40,8 +36,7 @@ export const useSavedFinder = (
 
   // A photo taken on a long lens would be a speck inside the kit's widest.
   const zoomToPhoto = useLatest(() => {
-    const stop = stopOf(rig, choice);
-    const stops = withStop(kitStops(rig), stop);
+    const stops = withStop(selection.stops, stop);
     const first = stops.find(
       each => !isTooWide(rig, each, phone) || widestFirst(each, stop) >= 0,
     );

@@ -105,7 +105,7 @@ export const FinderPicture = ({
           underWarning={!!plan.tooWide}
         />
       )}
-      {moving && !scene.compare && <GestureReadout stop={plan.stop} />}
+      {moving && !scene.compare && <GestureReadout selection={selection} />}
     </>
   );
 };

@@ -1,17 +1,29 @@
-import {StyleSheet, Text} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {FollowingLens} from '../../components/finder/FollowingLens';
 import {mountedLensName} from '../../core/optics/lenses';
 import type {Stop} from '../../core/viewfinder/stops';
+import {OFTEN_REDRAWN} from '../../helpers/browserHints';
 import {FIXED} from '../../helpers/colours';
+import type {LensSelection} from '../../helpers/lensSelection';
 
 interface GestureReadoutProps {
-  stop: Stop;
+  selection: LensSelection;
 }
 
 const sheet = StyleSheet.create({
-  readout: {
+  band: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     bottom: 12,
-    alignSelf: 'center',
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+    ...OFTEN_REDRAWN,
+  },
+  readout: {
     paddingHorizontal: 14,
     paddingVertical: 2,
     backgroundColor: FIXED.strip,
@@ -19,13 +31,16 @@ const sheet = StyleSheet.create({
     fontSize: 34,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
-    pointerEvents: 'none',
   },
 });
 
+const nameOf = ({focalMm, squeeze}: Stop) => mountedLensName(focalMm, squeeze);
+
 /** The lens, large, while fingers may be covering the readout. */
-export const GestureReadout = ({stop}: GestureReadoutProps) => (
-  <Text aria-hidden allowFontScaling={false} style={sheet.readout}>
-    {mountedLensName(stop.focalMm, stop.squeeze)}
-  </Text>
-);
+export const GestureReadout = memo(({selection}: GestureReadoutProps) => (
+  <View style={sheet.band}>
+    <Text aria-hidden allowFontScaling={false} style={sheet.readout}>
+      <FollowingLens selection={selection} show={nameOf} />
+    </Text>
+  </View>
+));

@@ -4,7 +4,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {KeyedLine} from '../../components/finder/marks/KeyedLine';
 import {FIXED} from '../../helpers/colours';
-import {OFTEN_MOVED} from '../../helpers/oftenMoved';
+import {OFTEN_MOVED} from '../../helpers/browserHints';
 import type {Lean, LiveAttitude} from './useAttitude';
 
 const BOX = {width: 160, height: 16, viewBox: '-80 -8 160 16'};

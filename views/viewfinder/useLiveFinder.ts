@@ -41,7 +41,7 @@ export const useLiveFinder = ({
   upright,
 }: LiveFinderInput): LiveFinder => {
   const {
-    choice: {lensId, focalMm},
+    stop: {lensId, focalMm},
     gesture,
   } = useShownLens(selection);
   const scene = useMemo(

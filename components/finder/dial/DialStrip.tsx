@@ -8,7 +8,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {lensName} from '../../../core/optics/lenses';
 import type {Stop} from '../../../core/viewfinder/stops';
-import {OFTEN_MOVED} from '../../../helpers/oftenMoved';
+import {OFTEN_MOVED} from '../../../helpers/browserHints';
 import {Touchable} from '../../Touchable';
 import {finderText} from '../messages';
 import {CELL_SIZE, DialCell} from './DialCell';

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import isEqual from 'react-fast-compare';
-import {Rect} from 'react-native-svg';
+import {G, Rect} from 'react-native-svg';
 import {
   focalName,
   type Comparison,
@@ -29,7 +29,7 @@ const KitFrames = memo(({frames, group}: Kit) => {
   const grouped = frames.filter(({plate}) => !plate).map(({rect}) => rect);
   const chip = group && middleOf(group.plate);
   return (
-    <>
+    <G>
       {frames.map(frame => (
         <FrameTarget key={frame.stop.key} {...frame} />
       ))}
@@ -49,13 +49,13 @@ const KitFrames = memo(({frames, group}: Kit) => {
           }`}
         />
       )}
-    </>
+    </G>
   );
 }, isEqual);
 
 const KitLabels = memo(
   ({frames, group}: Kit) => (
-    <>
+    <G>
       {frames.map(
         ({stop, plate, tooWide}) =>
           plate && (
@@ -70,7 +70,7 @@ const KitLabels = memo(
       {group && (
         <PlateMark testID="lens-group" {...group.plate} look="button" />
       )}
-    </>
+    </G>
   ),
   isEqual,
 );

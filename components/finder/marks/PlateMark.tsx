@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {G, Rect, Text} from 'react-native-svg';
 import {PLATE_FONT_SIZE, type Plate} from '../../../core/viewfinder/plates';
 import {FIXED} from '../../../helpers/colours';
+import type {Size} from '../../../typings/geometry';
 
 interface PlateMarkProps extends Plate {
   look: keyof typeof LOOKS;
@@ -23,19 +24,16 @@ const SVG_FONT = Platform.select({
 
 const BASELINE = 0.36;
 
+const Ground = memo((ground: Size & {fill: string}) => <Rect {...ground} />);
+
+/** Placed by a matrix, which a phone need not parse, so that a move changes one property. */
 export const PlateMark = memo(
   ({text, x, y, width, height, look, testID}: PlateMarkProps) => (
-    <G testID={testID}>
-      <Rect
-        x={x}
-        y={y}
-        width={width}
-        height={height}
-        fill={LOOKS[look].ground}
-      />
+    <G testID={testID} transform={[1, 0, 0, 1, x, y]}>
+      <Ground width={width} height={height} fill={LOOKS[look].ground} />
       <Text
-        x={x + width / 2}
-        y={y + height / 2 + PLATE_FONT_SIZE * BASELINE}
+        x={width / 2}
+        y={height / 2 + PLATE_FONT_SIZE * BASELINE}
         textAnchor="middle"
         fontFamily={SVG_FONT}
         fontSize={PLATE_FONT_SIZE}

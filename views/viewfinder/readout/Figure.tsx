@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View, type TextStyle} from 'react-native';
 import {Touchable} from '../../../components/Touchable';
+import {OFTEN_REDRAWN} from '../../../helpers/browserHints';
 import {FIXED, TOUCH_SIZE} from '../../../helpers/colours';
 
 interface FigureProps {
@@ -17,12 +18,30 @@ export const FIGURE_TEXT = {
   maxFontSizeMultiplier: 1.2,
 } as const;
 
+const CAPTION_ROOM = TOUCH_SIZE / 2;
+
+/** Fills a figure from `top` down, so that new words move nothing else. */
+export const redrawnBelow = (top: number): TextStyle => ({
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  top,
+  bottom: 0,
+  ...OFTEN_REDRAWN,
+});
+
 export const figureSheet = StyleSheet.create({
-  figure: {flex: 1, height: TOUCH_SIZE, justifyContent: 'center'},
-  centred: {alignItems: 'center'},
+  figure: {
+    flex: 1,
+    height: TOUCH_SIZE,
+    justifyContent: 'flex-end',
+    paddingBottom: TOUCH_SIZE - CAPTION_ROOM,
+  },
+  centred: {textAlign: 'center'},
   caption: {color: FIXED.mutedOnBar, fontSize: 12},
   editable: {textDecorationLine: 'underline'},
   value: {
+    ...redrawnBelow(CAPTION_ROOM),
     color: FIXED.onBar,
     fontSize: 14,
     fontWeight: '700',
@@ -34,12 +53,14 @@ export const figureSheet = StyleSheet.create({
 export const Figure = ({caption, centred, onPress, children}: FigureProps) => {
   const Box = onPress ? Touchable : View;
   return (
-    <Box
-      onPress={onPress}
-      style={[figureSheet.figure, centred && figureSheet.centred]}>
+    <Box onPress={onPress} style={figureSheet.figure}>
       <Text
         {...FIGURE_TEXT}
-        style={[figureSheet.caption, onPress && figureSheet.editable]}>
+        style={[
+          figureSheet.caption,
+          centred && figureSheet.centred,
+          onPress && figureSheet.editable,
+        ]}>
         {caption}
       </Text>
       {children}

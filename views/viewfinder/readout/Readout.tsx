@@ -1,18 +1,19 @@
-import {memo, useMemo, type ReactNode} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
+import {FollowingLens} from '../../../components/finder/FollowingLens';
 import {Touchable} from '../../../components/Touchable';
 import {lensName, squeezeName} from '../../../core/optics/lenses';
 import {formatLength} from '../../../core/units/length';
 import {mainFrameName} from '../../../core/viewfinder/frameLines';
-import {stopOf, type Stop} from '../../../core/viewfinder/stops';
+import type {Stop} from '../../../core/viewfinder/stops';
 import {FIXED} from '../../../helpers/colours';
-import {useShownLens, type LensSelection} from '../../../helpers/lensSelection';
+import type {LensSelection} from '../../../helpers/lensSelection';
 import {useStored} from '../../../helpers/state';
 import type {FinderState} from '../../../store/finder';
 import type {RigOptics} from '../../../typings/viewfinder';
 import {text} from '../messages';
-import {Figure, FIGURE_TEXT, figureSheet} from './Figure';
+import {Figure, FIGURE_TEXT, figureSheet, redrawnBelow} from './Figure';
 import {figuresFor} from './figures';
 import {TiltFigure} from './TiltFigure';
 
@@ -27,14 +28,11 @@ interface ReadoutProps {
   onDistance: () => void;
 }
 
-type FollowingProps = Pick<ReadoutProps, 'rig' | 'selection'> & {
-  show: (stop: Stop) => ReactNode;
-};
-
 const sheet = StyleSheet.create({
   row: {flexDirection: 'row'},
   lens: {width: 136},
   lensName: {
+    ...redrawnBelow(8),
     color: FIXED.onBar,
     fontSize: 24,
     fontWeight: '700',
@@ -42,10 +40,6 @@ const sheet = StyleSheet.create({
   },
   spherical: {color: FIXED.mutedOnBar, fontSize: 15, fontWeight: '400'},
 });
-
-/** The words inside a Text, which are all that renders during a gesture. */
-const Following = ({rig, selection, show}: FollowingProps) =>
-  show(stopOf(rig, useShownLens(selection).choice));
 
 const SPHERICAL = <Text style={sheet.spherical}>{squeezeName(1)}</Text>;
 
@@ -83,24 +77,30 @@ export const Readout = memo(
 
     const figure = (
       caption: string,
-      show: FollowingProps['show'],
+      show: (stop: Stop) => string,
       more?: {testID?: string; onPress?: () => void},
     ) => (
       <Figure caption={caption} centred={stacked} onPress={more?.onPress}>
-        <Text {...FIGURE_TEXT} testID={more?.testID} style={figureSheet.value}>
-          <Following rig={rig} selection={selection} show={show} />
+        <Text
+          {...FIGURE_TEXT}
+          testID={more?.testID}
+          style={[figureSheet.value, stacked && figureSheet.centred]}>
+          <FollowingLens selection={selection} show={show} />
         </Text>
       </Figure>
     );
     const lens = (
       <Touchable
         aria-label={text('readout.lens', {
-          lens: lensName(stopOf(rig, selection.settled)),
+          lens: lensName(selection.settled),
         })}
         onPress={onLens}
-        style={[sheet.lens, stacked && figureSheet.centred]}>
-        <Text {...FIGURE_TEXT} testID="readout-lens" style={sheet.lensName}>
-          <Following rig={rig} selection={selection} show={lensWords} />
+        style={sheet.lens}>
+        <Text
+          {...FIGURE_TEXT}
+          testID="readout-lens"
+          style={[sheet.lensName, stacked && figureSheet.centred]}>
+          <FollowingLens selection={selection} show={lensWords} />
         </Text>
       </Touchable>
     );

@@ -15,7 +15,15 @@ interface TiltFigureProps {
 const LiveText = Animated.createAnimatedComponent(TextInput);
 
 const sheet = StyleSheet.create({
-  live: {width: '100%', padding: 0, textAlign: 'center', pointerEvents: 'none'},
+  live: {
+    width: '100%',
+    // An input centres its line, where the other figures hang from the top.
+    marginTop: -3,
+    marginBottom: 3,
+    padding: 0,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
 });
 
 export const TiltFigure = memo(({words}: TiltFigureProps) => {

@@ -4,3 +4,8 @@ import {Platform, type ViewStyle} from 'react-native';
 export const OFTEN_MOVED = Platform.select({
   web: {willChange: 'transform'} as ViewStyle,
 });
+
+/** For an absolutely placed view of a set size: a browser then lays out what changes in it, and not the whole screen. */
+export const OFTEN_REDRAWN = Platform.select({
+  web: {contain: 'size layout'} as ViewStyle,
+});

@@ -1,0 +1,40 @@
+import {useEffect, useLayoutEffect} from 'react';
+import {
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {indexOfStop, type Stop} from '../../../core/viewfinder/stops';
+import {useLatest} from '../../../helpers/latest';
+import type {LensSelection} from '../../../helpers/lensSelection';
+
+const SETTLE = {duration: 110};
+
+/** The cell under the marker, which follows the lens without a render. `settle` slides it there from a drag. */
+export const useDialPosition = (
+  stops: Stop[],
+  {settled, live}: LensSelection,
+): [position: SharedValue<number>, settle: () => void] => {
+  const position = useSharedValue(indexOfStop(stops, settled));
+  const settle = useLatest(() => {
+    const index = indexOfStop(stops, live.get()?.stop ?? settled);
+    if (index >= 0) {
+      position.set(withTiming(index, SETTLE));
+    }
+  });
+  useLayoutEffect(settle, [settle, stops, settled]);
+
+  // A pinch can step faster than the strip could slide. A moving zoom has no cell, and leaves it where it was.
+  useEffect(
+    () =>
+      live.subscribe(shown => {
+        const index =
+          shown?.gesture === 'pinch' ? indexOfStop(stops, shown.stop) : -1;
+        if (index >= 0) {
+          position.set(index);
+        }
+      }),
+    [live, stops, position],
+  );
+  return [position, settle];
+};
