@@ -35,12 +35,26 @@ export interface LensSelection {
   live: Observable<ShownLens | null>;
 }
 
-/** The lens under the fingers. An external store renders within the touch's own frame, where state would wait for the next. */
-export const useShownLens = ({settled, live}: LensSelection): ShownLens =>
-  useSyncExternalStore(live.subscribe, live.get) ?? {
-    stop: settled,
-    gesture: null,
-  };
+/** The lens under the fingers, or else the settled one. */
+export const lensNow = ({settled, live}: LensSelection): ShownLens =>
+  live.get() ?? {stop: settled, gesture: null};
+
+/**
+ * `lensNow`, with a render whenever `concern` gives a new answer. An external store renders
+ * within the touch's own frame, where state would wait for the next.
+ */
+export const useShownLens = (
+  selection: LensSelection,
+  concern: (shown: ShownLens) => string | null = ({stop}) => stop.key,
+): ShownLens => {
+  useSyncExternalStore(selection.live.subscribe, () =>
+    concern(lensNow(selection)),
+  );
+  return lensNow(selection);
+};
+
+export const useLensGesture = (selection: LensSelection): LensGesture =>
+  useShownLens(selection, ({gesture}) => gesture).gesture;
 
 const same = (a: LensChoice, b: LensChoice) =>
   a.lensId === b.lensId && a.focalMm === b.focalMm;

@@ -1,10 +1,14 @@
 import type {ReactNode} from 'react';
 import {readCompareTap} from '../../core/viewfinder/compareTap';
-import type {FinderPlan} from '../../core/viewfinder/plan';
 import {middleOf} from '../../core/viewfinder/rects';
 import {widestFirst, type Stop} from '../../core/viewfinder/stops';
+import type {Planned} from '../../helpers/finderPlan';
 import {useLatest} from '../../helpers/latest';
-import {useShownLens, type LensSelection} from '../../helpers/lensSelection';
+import {
+  lensNow,
+  useLensGesture,
+  type LensSelection,
+} from '../../helpers/lensSelection';
 import type {Point, Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
 import {PictureLayers} from './PictureLayers';
@@ -15,12 +19,11 @@ import {WayBack} from './WayBack';
 export {BACKDROP_SCALE} from './PictureLayers';
 
 interface LensPictureProps {
-  plan: FinderPlan;
+  planned: Planned;
   picture: Size;
   lines: FrameLineSet;
   selection: LensSelection;
   tooWideTitle: string;
-  onZoomTo: (stop: Stop | null) => void;
   onLookThrough: () => void;
   /** A tap with one lens showing. */
   onTap?: (point: Point) => void;
@@ -32,33 +35,33 @@ interface LensPictureProps {
 /** A picture under its gate or its Lens Compare frames, answering tap, hold and pinch. */
 export const LensPicture = (props: LensPictureProps) => {
   const {
-    plan,
+    planned,
     picture,
     lines,
     selection,
     tooWideTitle,
-    onZoomTo,
     onLookThrough,
     onTap,
     onHold,
     children,
   } = props;
-  const {comparison, stop, tooWide} = plan;
-
-  const pinching = useShownLens(selection).gesture === 'pinch';
+  const {plan, planFor, zoomTo} = planned;
+  const {comparison, tooWide} = plan;
+  const pinching = useLensGesture(selection) === 'pinch';
 
   const zoomIn = (first: Stop) => {
-    onZoomTo(first);
-    if (widestFirst(stop, first) < 0) {
+    zoomTo(first);
+    if (widestFirst(lensNow(selection).stop, first) < 0) {
       selection.controls.select(first);
     }
   };
 
   const tap = useLatest((point: Point) => {
-    if (!comparison) {
+    const showing = planFor(lensNow(selection).stop).comparison;
+    if (!showing) {
       return onTap?.(point);
     }
-    const hit = readCompareTap(comparison, point, picture);
+    const hit = readCompareTap(showing, point, picture);
     const actions = {
       select: selection.controls.select,
       lookThrough: onLookThrough,
@@ -76,7 +79,8 @@ export const LensPicture = (props: LensPictureProps) => {
   return (
     <>
       <PictureLayers
-        plan={plan}
+        planned={planned}
+        selection={selection}
         picture={picture}
         lines={lines}
         pinching={pinching}>
@@ -92,7 +96,7 @@ export const LensPicture = (props: LensPictureProps) => {
         onSpoken={spoken}
       />
       {tooWide && <TooWideWarning title={tooWideTitle} {...tooWide} />}
-      {plan.zoomedIn && <WayBack onPress={() => onZoomTo(null)} />}
+      {plan.zoomedIn && <WayBack onPress={() => zoomTo(null)} />}
     </>
   );
 };

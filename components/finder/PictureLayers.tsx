@@ -2,15 +2,17 @@ import {memo, useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import type {FinderPlan} from '../../core/viewfinder/plan';
 import {OFTEN_MOVED} from '../../helpers/browserHints';
+import type {Planned} from '../../helpers/finderPlan';
+import type {LensSelection} from '../../helpers/lensSelection';
 import type {Size} from '../../typings/geometry';
 import type {FrameLineSet} from '../../typings/viewfinder';
-import {FinderMarks, type FinderMarksProps} from './marks/FinderMarks';
+import {FollowingMarks, StillMarks, type StillMarksProps} from './MarksLayer';
 import {SurroundMarks, type SurroundMarksProps} from './marks/SurroundMarks';
 
 interface PictureLayersProps {
-  plan: FinderPlan;
+  planned: Planned;
+  selection: LensSelection;
   picture: Size;
   lines: FrameLineSet;
   pinching: boolean;
@@ -29,12 +31,6 @@ interface BackdropProps extends Growth {
   children: ReactNode;
 }
 
-/** The plan is spread, so that a switch which changes none of these parts draws nothing. */
-type MarksProps = FinderMarksProps['plan'] & {
-  picture: Size;
-  aids: FrameLineSet;
-};
-
 /** The backdrop is laid out once, at this many points across a field of 1, so a switch only changes a transform. */
 export const BACKDROP_SCALE = 800;
 
@@ -44,10 +40,6 @@ const EASE = {
   transitionTimingFunction: 'ease-out',
 } as const;
 const AT_ONCE = {...EASE, transitionDuration: 0};
-
-const sheet = StyleSheet.create({
-  marks: {position: 'absolute', left: 0, top: 0},
-});
 
 const scaled = (scale: number) => [
   StyleSheet.absoluteFill,
@@ -76,20 +68,16 @@ const Eased = memo(
   ),
 );
 
-const Marks = memo(({picture, aids, ...plan}: MarksProps) => (
-  <Svg {...picture} style={sheet.marks}>
-    <FinderMarks plan={plan} lines={aids} />
-  </Svg>
-));
-
 /** One lens's lines ease with the backdrop, so they are true to it in every frame. */
-const EasedMarks = memo(({growth, easing, ...marks}: Growth & MarksProps) => (
-  <Eased growth={growth} easing={easing}>
-    <View style={[scaled(1 / growth), easing && OFTEN_MOVED]}>
-      <Marks {...marks} />
-    </View>
-  </Eased>
-));
+const EasedMarks = memo(
+  ({growth, easing, ...marks}: Growth & StillMarksProps) => (
+    <Eased growth={growth} easing={easing}>
+      <View style={[scaled(1 / growth), easing && OFTEN_MOVED]}>
+        <StillMarks {...marks} />
+      </View>
+    </Eased>
+  ),
+);
 
 const Backdrop = memo(({scale, pinching, ...eased}: BackdropProps) => (
   <View style={[scaled(scale / BACKDROP_SCALE), pinching && OFTEN_MOVED]}>
@@ -99,7 +87,8 @@ const Backdrop = memo(({scale, pinching, ...eased}: BackdropProps) => (
 
 /** The backdrop, the surround and the lines. */
 export const PictureLayers = ({
-  plan,
+  planned: {plan, planFor},
+  selection,
   picture,
   lines,
   pinching,
@@ -113,26 +102,22 @@ export const PictureLayers = ({
     lastRest.current = rest;
   });
   const growth = {growth: plan.scale / rest, easing};
-  const {subject, seen, frame, comparison} = plan;
-  const marks = {
-    picture,
-    aids: lines,
-    subject,
-    seen,
-    frame,
-    comparison,
-    lines: plan.lines,
-  };
+  const {subject, seen, frame} = plan;
   return (
     <>
       <Backdrop scale={rest} pinching={pinching} {...growth}>
         {children}
       </Backdrop>
       <Surround picture={picture} subject={subject} surround={lines.surround} />
-      {comparison ? (
-        <Marks {...marks} />
+      {plan.comparison ? (
+        <FollowingMarks {...{picture, selection, planFor}} aids={lines} />
       ) : (
-        <EasedMarks {...growth} {...marks} />
+        <EasedMarks
+          {...growth}
+          {...{picture, subject, seen, frame}}
+          lines={plan.lines}
+          aids={lines}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type {Rect} from '../../typings/geometry';
-import type {FinderView, Scene} from '../../typings/viewfinder';
+import type {FinderView, RigOptics, Scene} from '../../typings/viewfinder';
 import type {Comparison} from './compare';
 import {fitFeed, type Fitting} from './fitting';
 import type {FrameLines} from './frameLines';
@@ -13,7 +13,7 @@ import {
   widestFirst,
   type Stop,
 } from './stops';
-import {measureTooWide, type TooWide} from './tooWide';
+import {isTooWide, measureTooWide, type TooWide} from './tooWide';
 
 export interface FinderPlan extends Fitting {
   stop: Stop;
@@ -27,6 +27,24 @@ export interface FinderPlan extends Fitting {
   comparison: Comparison | null;
   zoomedIn: boolean;
 }
+
+const inKit = (rig: RigOptics, stop: Stop) =>
+  indexOfStop(kitStops(rig), stop) >= 0;
+
+const inZoom = (stop: Stop, zoomedTo: Stop | null) =>
+  !zoomedTo || widestFirst(stop, zoomedTo) >= 0;
+
+/** Between two such lenses, a switch changes nothing in the plan but the selection. */
+export const selectsInPlace = (
+  {rig, compare}: Pick<Scene, 'rig' | 'compare'>,
+  stop: Stop,
+  view: FinderView,
+  zoomedTo: Stop | null,
+): boolean =>
+  compare &&
+  inKit(rig, stop) &&
+  inZoom(stop, zoomedTo) &&
+  !isTooWide(rig, stop, view);
 
 /**
  * The viewfinder's one geometry: the phone lens and zoom to use, and every rectangle to draw.
@@ -43,8 +61,8 @@ export const planFinder = (
   const tooWide = measureTooWide(scene, stop, view);
 
   if (scene.compare) {
-    const from = zoomedTo && widestFirst(stop, zoomedTo) >= 0 ? zoomedTo : null;
-    const guest = indexOfStop(kitStops(rig), stop) < 0 ? stop : null;
+    const from = inZoom(stop, zoomedTo) ? zoomedTo : null;
+    const guest = inKit(rig, stop) ? null : stop;
     const {fitting, select} = layOutKit(rig, lines, view, from, guest);
     const comparison = select(stop);
     return {

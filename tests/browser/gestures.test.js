@@ -147,6 +147,37 @@ describe.each([
   });
 });
 
+test('under a pinch in Lens Compare, the bold frame and the warning follow the fingers', async () => {
+  const {page, fingers, centre, shows} = await openFinder(
+    {lenses: '8,25,35,50', compare: 1},
+    LANDSCAPE,
+  );
+  const drawnWidth = selector =>
+    page.locator(selector).evaluate(shape => shape.getBBox().width);
+  const spreadTo = async (steps, focal) => {
+    await fingers.session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({
+        id,
+        x: centre.x + side * 75 * 1.18 ** steps,
+        y: centre.y,
+      })),
+    });
+    await shows(focal);
+    expect(
+      await drawnWidth('path[stroke-width="2.5"][stroke="#ffc107"]'),
+    ).toBeCloseTo(await drawnWidth(`[data-testid=lens-frame-${focal}]`), 1);
+    return page.getByTestId('too-wide').count();
+  };
+  await fingers.pinch(centre, 150, 150 * 1.18, {lift: false});
+  expect([
+    await spreadTo(0, 35),
+    await spreadTo(-1, 25),
+    await spreadTo(-2, 8),
+    await spreadTo(-1, 25),
+  ]).toEqual([0, 0, 1, 0]);
+});
+
 test('a zoom runs smoothly under a pinch', async () => {
   const {page, fingers, centre} = await openFinder(
     {lenses: '35,50,24-290', focal: 40},

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {planFinder} from '../../core/viewfinder/plan';
+import {planFinder, selectsInPlace} from '../../core/viewfinder/plan';
+import {stopOf} from '../../core/viewfinder/stops';
 import {
   anyScene,
   anyView,
@@ -36,6 +37,32 @@ test.each([
     }),
     {numRuns: 60},
   );
+});
+
+test('a selection that moves in place changes nothing else in the plan', () => {
+  let pairs = 0;
+  fc.assert(
+    fc.property(anyScene(true), anyView, fc.boolean(), (scene, view, zoom) => {
+      const {rig, choice} = scene;
+      const zoomedTo = zoom ? stopOf(rig, choice) : null;
+      const [first, ...others] = choicesIn(rig)
+        .map(each => stopOf(rig, each))
+        .filter(stop => selectsInPlace(scene, stop, view, zoomedTo))
+        .map(stop => {
+          const plan = planFinder(
+            {...scene, choice: stop},
+            {...view},
+            zoomedTo,
+          );
+          const comparison = {...plan.comparison, selected: null};
+          return {...plan, stop: null, frame: null, comparison};
+        });
+      pairs += others.length;
+      others.forEach(other => expect(other).toEqual(first));
+    }),
+    {numRuns: 100},
+  );
+  expect(pairs).toBeGreaterThan(100);
 });
 
 describe('a switch between primes', () => {

@@ -47,7 +47,7 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
   const [room, onRoomLayout] = useRoom();
   const landscape = room.width > room.height;
   const [picture, onLayout] = useMeasure();
-  const {scene, selection, phone, plan, zoomTo, toggleCompare} = useSavedFinder(
+  const {scene, selection, phone, planned, toggleCompare} = useSavedFinder(
     setup,
     photo,
     picture,
@@ -60,14 +60,13 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
   return (
     <View onLayout={onRoomLayout} style={[sheet.fill, landscape && sheet.row]}>
       <View testID="picture" onLayout={onLayout} style={sheet.picture}>
-        {plan && picture && (
+        {planned && picture && (
           <LensPicture
-            plan={plan}
+            planned={planned}
             picture={picture}
             lines={lines}
             selection={selection}
             tooWideTitle={text('tooWide.title')}
-            onZoomTo={zoomTo}
             onLookThrough={toggleCompare}>
             <Enlarged footage={photo} picture={picture} scale={BACKDROP_SCALE}>
               {size => (

@@ -21,18 +21,13 @@ export const useSavedFinder = (
   const [compare, setCompare] = useState(true);
   const selection = useLensSelection(rig, settled, setSettled);
   const {stop} = useShownLens(selection);
-  const {lensId, focalMm} = stop;
   const phone = useMemo(() => asPhone(photo), [photo]);
-  const saved = useMemo(() => sceneOf(setup), [setup]);
-  const scene = useMemo(
-    () => ({...saved, choice: {lensId, focalMm}, compare}),
-    [saved, lensId, focalMm, compare],
-  );
+  const scene = useMemo(() => sceneOf({...setup, compare}), [setup, compare]);
   const view = useMemo(
     () => picture && {...phone, picture, words: FINDER_WORDS},
     [phone, picture],
   );
-  const [plan, zoomTo] = useFinderPlan(scene, view);
+  const planned = useFinderPlan(scene, selection, view);
 
   // A photo taken on a long lens would be a speck inside the kit's widest.
   const zoomToPhoto = useLatest(() => {
@@ -40,20 +35,20 @@ export const useSavedFinder = (
     const first = stops.find(
       each => !isTooWide(rig, each, phone) || widestFirst(each, stop) >= 0,
     );
-    zoomTo(first && first !== stops[0] ? first : null);
+    planned?.zoomTo(first && first !== stops[0] ? first : null);
   });
+  const comparing = compare && !!planned;
   useLayoutEffect(() => {
-    if (compare) {
+    if (comparing) {
       zoomToPhoto();
     }
-  }, [compare, zoomToPhoto]);
+  }, [comparing, zoomToPhoto]);
 
   return {
-    scene,
+    scene: {...scene, choice: {lensId: stop.lensId, focalMm: stop.focalMm}},
     selection,
     phone,
-    plan,
-    zoomTo,
+    planned,
     toggleCompare: () => setCompare(!compare),
   };
 };

@@ -14,7 +14,7 @@ import {useLiveFinder, type LiveFinderInput} from './useLiveFinder';
 import type {Metering} from './useMetering';
 
 export interface Shown {
-  scene: Scene;
+  sceneNow(): Scene;
   phoneLens?: PhoneLens;
   /** Null until the camera has caught up with the lens and zoom asked of it. */
   feed: FeedState | null;
@@ -48,13 +48,14 @@ export const FinderPicture = ({
   onLookThrough,
   ...input
 }: FinderPictureProps) => {
-  const {selection, picture, upright} = input;
-  const {plan, scene, request, moving, zoomTo} = useLiveFinder({
+  const {selection, finder, picture, upright} = input;
+  const {planned, sceneNow, request, moving} = useLiveFinder({
     ...input,
     phoneLenses: camera.lenses,
   });
+  const {plan} = planned;
   useImperativeHandle(ref, () => ({
-    scene,
+    sceneNow,
     phoneLens: request?.lens,
     feed: hasCaughtUp(camera.feed, request) ? camera.feed : null,
   }));
@@ -85,18 +86,17 @@ export const FinderPicture = ({
   return (
     <>
       <LensPicture
-        plan={plan}
+        planned={planned}
         picture={picture}
-        lines={scene.lines}
+        lines={finder}
         selection={selection}
         tooWideTitle={TOO_WIDE_TITLE}
-        onZoomTo={zoomTo}
         onLookThrough={onLookThrough}
         onTap={point => meterAt(point, false)}
         onHold={point => meterAt(point, true)}>
         {feed}
       </LensPicture>
-      {scene.lines.level && <HorizonLevel {...level} />}
+      {finder.level && <HorizonLevel {...level} />}
       {metering.spot && (
         <MeteringMark
           spot={metering.spot}
@@ -105,7 +105,7 @@ export const FinderPicture = ({
           underWarning={!!plan.tooWide}
         />
       )}
-      {moving && !scene.compare && <GestureReadout selection={selection} />}
+      {moving && !finder.compare && <GestureReadout selection={selection} />}
     </>
   );
 };

@@ -83,11 +83,11 @@ export const FinderScreen = ({setup, screen}: FinderScreenProps) => {
     ),
   });
 
-  const currentShot = useLatest(() => ({
-    ...(shown.current as Shown),
-    cameraName: rig.cameraName,
-    modeLabel: rig.modeLabel,
-  }));
+  const currentShot = useLatest(() => {
+    const {sceneNow, feed} = shown.current as Shown;
+    const {cameraName, modeLabel} = rig;
+    return {scene: sceneNow(), feed, cameraName, modeLabel};
+  });
   const stacked = !landscape || (picture ?? screen).width < ONE_ROW_READOUT;
   const failed = camera.status === 'failed';
   const close = useCallback(() => setOpened(null), []);

@@ -1,9 +1,11 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
-import type {FinderPlan} from '../../core/viewfinder/plan';
-import type {Stop} from '../../core/viewfinder/stops';
-import {useFinderPlan} from '../../helpers/finderPlan';
-import {useShownLens, type LensSelection} from '../../helpers/lensSelection';
+import {useFinderPlan, type Planned} from '../../helpers/finderPlan';
+import {
+  lensNow,
+  useLensGesture,
+  type LensSelection,
+} from '../../helpers/lensSelection';
 import type {FinderState} from '../../store/finder';
 import type {
   FeedState,
@@ -22,12 +24,11 @@ export interface LiveFinderInput
 }
 
 export interface LiveFinder {
-  scene: Scene;
-  plan: FinderPlan;
+  planned: Planned;
+  sceneNow(): Scene;
   /** What the camera is asked for, which a gesture or a capture holds still. */
   request: FeedState | null;
   moving: boolean;
-  zoomTo(stop: Stop | null): void;
 }
 
 /** Joins the stored set-up, the gesture under way and the phone's lenses into one plan. */
@@ -40,18 +41,10 @@ export const useLiveFinder = ({
   phoneLenses,
   upright,
 }: LiveFinderInput): LiveFinder => {
-  const {
-    stop: {lensId, focalMm},
-    gesture,
-  } = useShownLens(selection);
+  const gesture = useLensGesture(selection);
   const scene = useMemo(
-    () => ({
-      rig,
-      choice: {lensId, focalMm},
-      lines: finder,
-      compare: finder.compare,
-    }),
-    [rig, lensId, focalMm, finder],
+    () => ({rig, lines: finder, compare: finder.compare}),
+    [rig, finder],
   );
 
   const last = useRef<{request: FeedState | null; busy: boolean}>({
@@ -64,7 +57,8 @@ export const useLiveFinder = ({
     [picture, phoneLenses, upright, heldLens],
   );
   // A frame shot in Lens Compare holds every lens, not only those zoomed in on.
-  const [plan, zoomTo] = useFinderPlan(scene, view, busy);
+  const planned = useFinderPlan(scene, selection, view, busy);
+  const {plan} = planned;
 
   const held = last.current.request;
   // A camera shows a few frames at its old zoom after it reports the new, so zooming in waits for the fingers to lift.
@@ -75,5 +69,9 @@ export const useLiveFinder = ({
     last.current = {request, busy};
   });
 
-  return {scene, plan, request, moving: !!gesture, zoomTo};
+  const sceneNow = () => {
+    const {lensId, focalMm} = lensNow(selection).stop;
+    return {...scene, choice: {lensId, focalMm}};
+  };
+  return {planned, sceneNow, request, moving: !!gesture};
 };

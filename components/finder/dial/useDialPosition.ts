@@ -6,18 +6,19 @@ import {
 } from 'react-native-reanimated';
 import {indexOfStop, type Stop} from '../../../core/viewfinder/stops';
 import {useLatest} from '../../../helpers/latest';
-import type {LensSelection} from '../../../helpers/lensSelection';
+import {lensNow, type LensSelection} from '../../../helpers/lensSelection';
 
 const SETTLE = {duration: 110};
 
 /** The cell under the marker, which follows the lens without a render. `settle` slides it there from a drag. */
 export const useDialPosition = (
   stops: Stop[],
-  {settled, live}: LensSelection,
+  selection: LensSelection,
 ): [position: SharedValue<number>, settle: () => void] => {
+  const {settled, live} = selection;
   const position = useSharedValue(indexOfStop(stops, settled));
   const settle = useLatest(() => {
-    const index = indexOfStop(stops, live.get()?.stop ?? settled);
+    const index = indexOfStop(stops, lensNow(selection).stop);
     if (index >= 0) {
       position.set(withTiming(index, SETTLE));
     }
