@@ -23,7 +23,7 @@ export const WAY_BACK_SIZE: Size = {width: 100, height: 44};
 
 /**
  * Lens Compare's frames, which stand still while the selection moves through the kit. `from` is
- * the widest lens to show, and `guest` a selected length that the kit has no stop for.
+ * the widest lens to show, and `guest` a selected length that needs room beside them.
  */
 export const layOutKit = memoizeOne(
   (

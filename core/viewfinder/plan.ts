@@ -28,11 +28,18 @@ export interface FinderPlan extends Fitting {
   zoomedIn: boolean;
 }
 
-const inKit = (rig: RigOptics, stop: Stop) =>
-  indexOfStop(kitStops(rig), stop) >= 0;
-
 const inZoom = (stop: Stop, zoomedTo: Stop | null) =>
   !zoomedTo || widestFirst(stop, zoomedTo) >= 0;
+
+/** A lens that changes the kit's layout: a typed length, or a zoom whose wide end is not there to hold it. */
+const isGuest = (rig: RigOptics, stop: Stop, from: Stop | null): boolean => {
+  const {lensId, focalMm, zoom} = stop;
+  const held =
+    zoom &&
+    focalMm >= zoom[0] &&
+    inZoom(stopOf(rig, {lensId, focalMm: zoom[0]}), from);
+  return !held && indexOfStop(kitStops(rig), stop) < 0;
+};
 
 /** Between two such lenses, a switch changes nothing in the plan but the selection. */
 export const selectsInPlace = (
@@ -42,8 +49,8 @@ export const selectsInPlace = (
   zoomedTo: Stop | null,
 ): boolean =>
   compare &&
-  inKit(rig, stop) &&
   inZoom(stop, zoomedTo) &&
+  !isGuest(rig, stop, zoomedTo) &&
   !isTooWide(rig, stop, view);
 
 /**
@@ -62,7 +69,7 @@ export const planFinder = (
 
   if (scene.compare) {
     const from = inZoom(stop, zoomedTo) ? zoomedTo : null;
-    const guest = inKit(rig, stop) ? null : stop;
+    const guest = isGuest(rig, stop, from) ? stop : null;
     const {fitting, select} = layOutKit(rig, lines, view, from, guest);
     const comparison = select(stop);
     return {
