@@ -99,7 +99,7 @@ export const CaptureTile = memo(
           <Text {...line} style={sheet.caption}>
             {capture.cameraName}
           </Text>
-          <Text {...line} style={sheet.caption}>
+          <Text {...line} numberOfLines={2} style={sheet.caption}>
             {capture.modeLabel}
           </Text>
         </View>
