@@ -1,7 +1,7 @@
 import {useMemo, useRef, useState, useSyncExternalStore} from 'react';
 import {observable, type Observable} from '../core/observable';
 import {followPinch} from '../core/viewfinder/pinch';
-import {kitStops, stopOf, type Stop} from '../core/viewfinder/stops';
+import {choiceOf, kitStops, stopOf, type Stop} from '../core/viewfinder/stops';
 import type {LensChoice} from '../typings/rig';
 import type {RigOptics} from '../typings/viewfinder';
 import {useDevice} from './device';
@@ -80,17 +80,17 @@ export const useLensSelection = (
     live.set(now && {gesture: now.gesture, stop: stopOf(rig, now.choice)});
   });
 
-  const move = (gesture: LensGesture, {lensId, focalMm}: LensChoice) => {
-    const choice = {lensId, focalMm};
+  const move = (gesture: LensGesture, to: LensChoice) => {
+    const choice = choiceOf(to);
     const last = latest.current?.choice;
     if (frozen || (last && same(last, choice))) {
       return;
     }
     latest.current = {gesture, choice};
-    if (gesture && lensId !== (last ?? settled).lensId) {
+    if (gesture && choice.lensId !== (last ?? settled).lensId) {
       system.hapticTick();
     }
-    if (gesture === 'pinch' && lensId === last?.lensId) {
+    if (gesture === 'pinch' && choice.lensId === last?.lensId) {
       // Each finger may report apart, and a running zoom needs only one render a frame.
       requestAnimationFrame(show);
     } else {

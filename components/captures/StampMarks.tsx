@@ -1,10 +1,11 @@
 import type {PrintLayout} from '../../core/captures/printLayout';
 import {sceneOf} from '../../core/captures/setup';
 import {labelsOf, layOutStamp} from '../../core/captures/stamp';
-import {angleAcross, fieldOf} from '../../core/optics/gate';
+import {angleAcross} from '../../core/optics/gate';
 import {mountedLensName} from '../../core/optics/lenses';
 import {mainFrameIn, mainFrameName} from '../../core/viewfinder/frameLines';
 import type {FinderPlan} from '../../core/viewfinder/plan';
+import {gateField} from '../../core/viewfinder/stops';
 import type {Footage, FrameSetup} from '../../typings/capture';
 import type {Size} from '../../typings/geometry';
 import {FinderMarks} from '../finder/marks/FinderMarks';
@@ -22,7 +23,7 @@ const degreesOf = ({width}: Size): string => angleAcross(width).toFixed(1);
 
 const factsOf = ({setup, plan, footage}: StampMarksProps): string[] => {
   const {focalMm, squeeze} = plan.stop;
-  const gate = fieldOf(setup.rig, focalMm, squeeze);
+  const gate = gateField(setup.rig, plan.stop);
   const name = mainFrameName(setup.lines);
   return [
     setup.cameraName,

@@ -1,7 +1,7 @@
 import type {Capture, FrameSetup} from '../../typings/capture';
 import type {Scene} from '../../typings/viewfinder';
-import {angleAcross, fieldOf} from '../optics/gate';
-import {stopOf} from '../viewfinder/stops';
+import {angleAcross} from '../optics/gate';
+import {gateField, stopOf} from '../viewfinder/stops';
 import {keptNames} from './keptNames';
 
 /** Only what a capture keeps: the live scene also carries the rest of the rig and of the screen's settings. */
@@ -43,15 +43,15 @@ export const entryFor = (
   {cameraName, modeLabel, rig, choice, compare}: FrameSetup,
   facts: Pick<Capture, 'id' | 'type' | 'takenAt' | 'tooWide'>,
 ): Capture => {
-  const {focalMm, squeeze} = stopOf(rig, choice);
+  const stop = stopOf(rig, choice);
   return {
     ...facts,
     fileUri: keptNames(facts.id)[facts.type === 'photo' ? 'still' : 'clip'],
     cameraName,
     modeLabel,
-    focalMm,
-    squeeze,
-    hfovDeg: angleAcross(fieldOf(rig, focalMm, squeeze).width),
+    focalMm: stop.focalMm,
+    squeeze: stop.squeeze,
+    hfovDeg: angleAcross(gateField(rig, stop).width),
     framing: compare ? 'compare' : 'gate',
   };
 };

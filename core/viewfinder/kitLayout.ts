@@ -10,7 +10,7 @@ import {fillPicture, fitFeed, type Fitting} from './fitting';
 import {mainFrameIn} from './frameLines';
 import {covers} from './phoneLens';
 import {spanOf} from './rects';
-import {gateField, kitStops, widestFirst, withStop, type Stop} from './stops';
+import {gateField, inZoom, kitStops, withStop, type Stop} from './stops';
 import {isTooWide, warningIn} from './tooWide';
 
 interface KitLayout {
@@ -37,7 +37,7 @@ export const layOutKit = memoizeOne(
     const frameField = (stop: Stop) => mainFrameIn(gateField(rig, stop), lines);
     const shown = (
       guest ? withStop(kitStops(rig), guest) : kitStops(rig)
-    ).filter(stop => !from || widestFirst(stop, from) >= 0);
+    ).filter(stop => inZoom(stop, from));
 
     const filling = spanOf(shown.map(frameField));
     const {enlargement, place} = fillPicture(filling, view);

@@ -8,9 +8,9 @@ import {layOutKit} from './kitLayout';
 import {
   gateField,
   indexOfStop,
+  inZoom,
   kitStops,
   stopOf,
-  widestFirst,
   type Stop,
 } from './stops';
 import {isTooWide, measureTooWide, type TooWide} from './tooWide';
@@ -27,9 +27,6 @@ export interface FinderPlan extends Fitting {
   comparison: Comparison | null;
   zoomedIn: boolean;
 }
-
-const inZoom = (stop: Stop, zoomedTo: Stop | null) =>
-  !zoomedTo || widestFirst(stop, zoomedTo) >= 0;
 
 /** A lens that changes the kit's layout: a typed length, or a zoom whose wide end is not there to hold it. */
 const isGuest = (rig: RigOptics, stop: Stop, from: Stop | null): boolean => {

@@ -38,6 +38,12 @@ export const stopOf = (rig: RigOptics, {lensId, focalMm}: LensChoice): Stop =>
     focalMm,
   );
 
+/** Only what is stored of a stop. */
+export const choiceOf = ({lensId, focalMm}: LensChoice): LensChoice => ({
+  lensId,
+  focalMm,
+});
+
 export const gateField = (gate: Gate, {focalMm, squeeze}: Stop): Size =>
   fieldOf(gate, focalMm, squeeze);
 
@@ -46,6 +52,10 @@ export const widestFirst = (a: Stop, b: Stop): number =>
   a.focalMm / a.squeeze - b.focalMm / b.squeeze ||
   a.focalMm - b.focalMm ||
   Number(a.key > b.key) - Number(a.key < b.key);
+
+/** True when Lens Compare, zoomed in to `zoomedTo`, still shows this lens. */
+export const inZoom = (stop: Stop, zoomedTo: Stop | null): boolean =>
+  !zoomedTo || widestFirst(stop, zoomedTo) >= 0;
 
 /** Every prime, and both ends of every zoom, widest first. */
 export const kitStops = memoizeOne((rig: RigOptics): Stop[] =>

@@ -4,9 +4,9 @@ import {Enlarged} from '../../components/captures/Enlarged';
 import {FocalDial} from '../../components/finder/dial/FocalDial';
 import {BACKDROP_SCALE, LensPicture} from '../../components/finder/LensPicture';
 import {ToolButton} from '../../components/finder/ToolButton';
-import {angleAcross, fieldOf} from '../../core/optics/gate';
+import {angleAcross} from '../../core/optics/gate';
 import {mountedLensName} from '../../core/optics/lenses';
-import {stopOf} from '../../core/viewfinder/stops';
+import {choiceOf, gateField} from '../../core/viewfinder/stops';
 import {FIXED, GUTTER} from '../../helpers/colours';
 import {useMeasure} from '../../helpers/measure';
 import type {Capture, Footage, FrameSetup} from '../../typings/capture';
@@ -47,15 +47,11 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
   const [room, onRoomLayout] = useRoom();
   const landscape = room.width > room.height;
   const [picture, onLayout] = useMeasure();
-  const {scene, selection, phone, planned, toggleCompare} = useSavedFinder(
-    setup,
-    photo,
-    picture,
-  );
-  const {rig, choice, lines, compare} = scene;
-  const {focalMm, squeeze} = stopOf(rig, choice);
-  const lens = mountedLensName(focalMm, squeeze);
-  const field = fieldOf(rig, focalMm, squeeze);
+  const {scene, stop, selection, phone, planned, toggleCompare} =
+    useSavedFinder(setup, photo, picture);
+  const {rig, lines, compare} = scene;
+  const lens = mountedLensName(stop.focalMm, stop.squeeze);
+  const field = gateField(rig, stop);
 
   return (
     <View onLayout={onRoomLayout} style={[sheet.fill, landscape && sheet.row]}>
@@ -115,7 +111,7 @@ export const FrameFinder = ({capture, setup, photo, uri}: FrameFinderProps) => {
         <SaveLensButton
           source={capture}
           photo={photo}
-          setup={{...setup, choice, compare: false}}
+          setup={{...setup, choice: choiceOf(stop), compare: false}}
           lens={lens}
         />
       </View>

@@ -45,7 +45,8 @@ export const useSavedFinder = (
   }, [comparing, zoomToPhoto]);
 
   return {
-    scene: {...scene, choice: {lensId: stop.lensId, focalMm: stop.focalMm}},
+    scene,
+    stop,
     selection,
     phone,
     planned,

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {FINDER_WORDS} from '../../components/finder/messages';
+import {choiceOf} from '../../core/viewfinder/stops';
 import {useFinderPlan, type Planned} from '../../helpers/finderPlan';
 import {
   lensNow,
@@ -69,9 +70,9 @@ export const useLiveFinder = ({
     last.current = {request, busy};
   });
 
-  const sceneNow = () => {
-    const {lensId, focalMm} = lensNow(selection).stop;
-    return {...scene, choice: {lensId, focalMm}};
-  };
+  const sceneNow = () => ({
+    ...scene,
+    choice: choiceOf(lensNow(selection).stop),
+  });
   return {planned, sceneNow, request, moving: !!gesture};
 };
